@@ -1,0 +1,16 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+function findChromiumPath() {
+  const chromiumPath =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH.split(path.delimiter)
+      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+      .find(existsSync);
+  if (!chromiumPath) throw new Error('chromium is not on PATH and CHROMIUM_PATH is not set');
+  return chromiumPath;
+}
+
+module.exports = { findChromiumPath };
