@@ -1,0 +1,24 @@
+import type { Entitlement } from './entitlement';
+import { addDays, MIN_DATE, type LocalDate } from './local-date';
+
+export const FREE_HISTORY_DAY_COUNT = 30;
+
+export interface Access {
+  /** True when every paid feature is unlocked. */
+  isEntitled: boolean;
+  /** The earliest date whose text can be read and edited. */
+  historyStart: LocalDate;
+}
+
+/** `expiresAt` is ignored: a grace period outlasts it, and only the store can end an entitlement. */
+export function getAccess(entitlement: Entitlement | null, today: LocalDate): Access {
+  const isEntitled = entitlement?.active ?? false;
+  return {
+    isEntitled,
+    historyStart: isEntitled ? MIN_DATE : addDays(today, -FREE_HISTORY_DAY_COUNT),
+  };
+}
+
+export function isDateLocked(date: LocalDate, access: Access): boolean {
+  return date < access.historyStart;
+}

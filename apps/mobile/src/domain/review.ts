@@ -1,0 +1,36 @@
+import type { LocalDate } from './local-date';
+import { getLocalTime } from './local-time';
+import type { PeriodKind } from './period';
+
+export const REVIEW_CAUSES = ['plan', 'self', 'both'] as const;
+export const REVIEW_STATUSES = ['draft', 'complete'] as const;
+
+export type ReviewCause = (typeof REVIEW_CAUSES)[number];
+export type ReviewStatus = (typeof REVIEW_STATUSES)[number];
+
+export interface Review {
+  id: string;
+  kind: PeriodKind;
+  periodStart: LocalDate;
+  periodEnd: LocalDate;
+  done: string;
+  notDone: string;
+  cause: ReviewCause | null;
+  /** Three strings on a weekly review, of which a draft may leave some empty. Otherwise null. */
+  nextOutcomes: string[] | null;
+  drop: string | null;
+  strategy: string | null;
+  status: ReviewStatus;
+  /** When the review was first saved. Null when it was imported without this field. */
+  createdAt: string | null;
+}
+
+/** The review's date for the history window: the later of its period's end and its first save. */
+export function getReviewDate(
+  { periodEnd, createdAt }: Pick<Review, 'periodEnd' | 'createdAt'>,
+  timeZone: string,
+): LocalDate {
+  const createdDate =
+    createdAt === null ? periodEnd : getLocalTime(new Date(createdAt), timeZone).date;
+  return createdDate > periodEnd ? createdDate : periodEnd;
+}

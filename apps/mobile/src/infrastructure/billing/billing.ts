@@ -1,0 +1,28 @@
+import type { Entitlement, Plan } from '../../domain/entitlement';
+
+export interface Product {
+  /** The store's product identifier. */
+  id: string;
+  plan: Plan;
+  /** Localised by the store, with its currency. */
+  displayPrice: string;
+  /** Null when the store offers this user no free trial. */
+  trial: { count: number; unit: 'day' | 'week' | 'month' | 'year' } | null;
+}
+
+export type StoreEntitlement = Omit<Entitlement, 'checkedAt'>;
+
+export type PurchaseResult = 'purchased' | 'cancelled' | 'pending' | 'alreadyOwned';
+
+/** The phone's app store. Every promise rejects when the store fails or cannot be reached. */
+export interface Billing {
+  getProducts(): Promise<Product[]>;
+  purchase(productId: string): Promise<PurchaseResult>;
+  /** May prompt for the store password, so call it only after a tap. */
+  restore(): Promise<StoreEntitlement>;
+  getEntitlement(): Promise<StoreEntitlement>;
+  /** The bearer token for the mentor server, or null without an active purchase. */
+  getPurchaseProof(): Promise<string | null>;
+  /** Calls `listener` when a purchase changes outside `purchase`. Returns the unsubscribe function. */
+  addChangeListener(listener: () => void): () => void;
+}

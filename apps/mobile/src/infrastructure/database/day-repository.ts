@@ -1,0 +1,91 @@
+import {
+  DAY_COLUMNS,
+  DAY_METRICS_COLUMNS,
+  toDayEntry,
+  toDayMetrics,
+  toDayRow,
+  type DayMetricsRow,
+  type DayRow,
+} from './day-row';
+import { queryCount } from './query-count';
+import { insertRows, upsertRow } from './row-writer';
+import type { SqlExecutor } from './sql-connection';
+import { createEmptyDayEntry, type DayEntry, type MorningAnswers } from '../../domain/day-entry';
+import type { DayMetrics } from '../../domain/day-status';
+import { MAX_DATE, type DateRange, type LocalDate } from '../../domain/local-date';
+
+export async function findDayEntry(sql: SqlExecutor, date: LocalDate): Promise<DayEntry | null> {
+  const row = await sql.getFirst<DayRow>(`SELECT ${DAY_COLUMNS} FROM days WHERE date = ?`, [date]);
+  return row && toDayEntry(row);
+}
+
+export async function listDayEntries(sql: SqlExecutor, range: DateRange): Promise<DayEntry[]> {
+  const rows = await sql.getAll<DayRow>(
+    `SELECT ${DAY_COLUMNS} FROM days WHERE date BETWEEN ? AND ? ORDER BY date`,
+    [range.start, range.end],
+  );
+  return rows.map(toDayEntry);
+}
+
+export async function listDayMetrics(sql: SqlExecutor, range: DateRange): Promise<DayMetrics[]> {
+  const rows = await sql.getAll<DayMetricsRow>(
+    `SELECT ${DAY_METRICS_COLUMNS} FROM days WHERE date BETWEEN ? AND ? ORDER BY date`,
+    [range.start, range.end],
+  );
+  return rows.map(toDayMetrics);
+}
+
+/** Returns one page, newest first. */
+export async function listDayEntriesByValue(
+  sql: SqlExecutor,
+  valueId: string,
+  { before = MAX_DATE, limit }: { before?: LocalDate; limit: number },
+): Promise<DayEntry[]> {
+  const rows = await sql.getAll<DayRow>(
+    `SELECT ${DAY_COLUMNS} FROM days WHERE value_id = ? AND date < ? ORDER BY date DESC LIMIT ?`,
+    [valueId, before, limit],
+  );
+  return rows.map(toDayEntry);
+}
+
+export function countDaysByValue(
+  sql: SqlExecutor,
+  valueId: string,
+  range: DateRange,
+): Promise<number> {
+  return queryCount(
+    sql,
+    'SELECT count(*) AS count FROM days WHERE value_id = ? AND date BETWEEN ? AND ?',
+    [valueId, range.start, range.end],
+  );
+}
+
+/** Writes `changes` and keeps every other field. Creates the entry when `date` has none. */
+export async function saveDayFields(
+  sql: SqlExecutor,
+  date: LocalDate,
+  changes: Partial<Omit<DayEntry, 'date' | 'updatedAt'>>,
+  updatedAt: string,
+): Promise<void> {
+  const entry = (await findDayEntry(sql, date)) ?? createEmptyDayEntry(date, updatedAt);
+  await upsertRow(sql, 'days', ['date'], toDayRow({ ...entry, ...changes, updatedAt }));
+}
+
+/** A value or goal that was deleted while the form was open is saved as null. */
+export async function saveMorningAnswers(
+  sql: SqlExecutor,
+  date: LocalDate,
+  answers: Partial<MorningAnswers>,
+  updatedAt: string,
+): Promise<void> {
+  const references = await sql.getFirst<Pick<MorningAnswers, 'valueId' | 'goalId'>>(
+    `SELECT (SELECT id FROM journal_values WHERE id = ?) AS valueId,
+            (SELECT id FROM goals WHERE id = ?) AS goalId`,
+    [answers.valueId ?? null, answers.goalId ?? null],
+  );
+  await saveDayFields(sql, date, { ...answers, ...references }, updatedAt);
+}
+
+export function insertDayEntries(sql: SqlExecutor, entries: readonly DayEntry[]): Promise<void> {
+  return insertRows(sql, 'days', entries.map(toDayRow));
+}

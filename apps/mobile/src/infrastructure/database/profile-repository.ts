@@ -1,0 +1,63 @@
+import { upsertRow } from './row-writer';
+import type { SqlExecutor } from './sql-connection';
+import type { Profile } from '../../domain/profile';
+
+type ProfileRow = {
+  singleton: 1;
+  id: string;
+  name: string | null;
+  avatar_key: string;
+  birth_date: string | null;
+  lifespan_years: number;
+  mentor_enabled: number;
+  morning_reminder: string | null;
+  evening_reminder: string | null;
+  concepts_read: string;
+  created_at: string;
+};
+
+function toProfile(row: ProfileRow): Profile {
+  return {
+    id: row.id,
+    name: row.name,
+    avatarKey: row.avatar_key,
+    birthDate: row.birth_date,
+    lifespanYears: row.lifespan_years,
+    mentorEnabled: row.mentor_enabled === 1,
+    reminders: { morning: row.morning_reminder, evening: row.evening_reminder },
+    conceptsRead: JSON.parse(row.concepts_read) as Profile['conceptsRead'],
+    createdAt: row.created_at,
+  };
+}
+
+function toProfileRow(profile: Profile): ProfileRow {
+  return {
+    singleton: 1,
+    id: profile.id,
+    name: profile.name,
+    avatar_key: profile.avatarKey,
+    birth_date: profile.birthDate,
+    lifespan_years: profile.lifespanYears,
+    mentor_enabled: Number(profile.mentorEnabled),
+    morning_reminder: profile.reminders.morning,
+    evening_reminder: profile.reminders.evening,
+    concepts_read: JSON.stringify(profile.conceptsRead),
+    created_at: profile.createdAt,
+  };
+}
+
+/** Returns null until onboarding has finished. */
+export async function findProfile(sql: SqlExecutor): Promise<Profile | null> {
+  const row = await sql.getFirst<ProfileRow>('SELECT * FROM profile');
+  return row && toProfile(row);
+}
+
+export function saveProfile(sql: SqlExecutor, profile: Profile): Promise<void> {
+  return upsertRow(sql, 'profile', ['singleton'], toProfileRow(profile));
+}
+
+export async function updateProfile(sql: SqlExecutor, changes: Partial<Profile>): Promise<void> {
+  const profile = await findProfile(sql);
+  if (!profile) throw new Error('updateProfile requires an existing profile row');
+  await saveProfile(sql, { ...profile, ...changes });
+}
