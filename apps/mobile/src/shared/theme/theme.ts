@@ -1,0 +1,17 @@
+import { darkColors, lightColors, type Colors } from '@firsthand/design-tokens';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? darkColors : lightColors;
+}
+
+/** Builds both themes' styles once and returns a hook that picks the current one. */
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  return function useStyles() {
+    return useColors() === darkColors ? darkStyles : lightStyles;
+  };
+}
