@@ -1,0 +1,31 @@
+import { spacing } from '@firsthand/design-tokens';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../shared/components/badge';
+import { Card } from '../../shared/components/card';
+import { Text } from '../../shared/components/text';
+import { getPaywallPath } from '../navigation';
+
+/** Stands in for journal text outside the history window. `title` says what is locked. */
+export function LockedHistoryCard({ title }: { title: string }) {
+  return (
+    <Card onPress={() => router.navigate(getPaywallPath())} style={styles.card}>
+      <View style={styles.heading}>
+        <Text variant="label" style={styles.title}>
+          {title}
+        </Text>
+        <Badge icon="lock" label="Plus" />
+      </View>
+      <Text variant="caption" color="textTertiary">
+        What you wrote is kept on this phone and is always in your export.
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});

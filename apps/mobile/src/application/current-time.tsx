@@ -1,0 +1,41 @@
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+
+import { useServices } from './services';
+import type { LocalDate } from '../domain/local-date';
+import { getLocalTime } from '../domain/local-time';
+import { useAppStateListener } from '../shared/hooks/use-app-state-listener';
+
+const MINUTE_MS = 60_000;
+
+interface CurrentTime {
+  today: LocalDate;
+  hour: number;
+  timeZone: string;
+}
+
+const CurrentTimeContext = createContext<CurrentTime | null>(null);
+
+/** Reads the clock on each minute and on return to the foreground. Consumers re-render once an hour. */
+export function CurrentTimeProvider({ children }: { children: ReactNode }) {
+  const { clock } = useServices();
+  const [now, setNow] = useState(() => clock.getNow());
+
+  useAppStateListener((status) => {
+    if (status === 'active') setNow(clock.getNow());
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => setNow(clock.getNow()), MINUTE_MS - (now.getTime() % MINUTE_MS));
+    return () => clearTimeout(timer);
+  }, [clock, now]);
+
+  const timeZone = clock.getTimeZone();
+  const { date: today, hour } = getLocalTime(now, timeZone);
+  const currentTime = useMemo(() => ({ today, hour, timeZone }), [today, hour, timeZone]);
+  return <CurrentTimeContext value={currentTime}>{children}</CurrentTimeContext>;
+}
+
+export function useCurrentTime(): CurrentTime {
+  const currentTime = use(CurrentTimeContext);
+  if (!currentTime) throw new Error('useCurrentTime requires a CurrentTimeProvider');
+  return currentTime;
+}

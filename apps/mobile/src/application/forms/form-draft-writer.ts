@@ -1,0 +1,74 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { FormDraftKey } from '../../domain/form-draft';
+import type { Database } from '../../infrastructure/database/database';
+import {
+  deleteFormDraft,
+  saveFormDraft,
+} from '../../infrastructure/database/form-draft-repository';
+
+/** Counted from the first unwritten change, so continuous typing cannot postpone the write. */
+export const DRAFT_WRITE_DELAY_MS = 300;
+
+/** Batches form draft writes. A draft stays in memory until its write succeeds. */
+export interface FormDraftWriter {
+  status: StoreApi<{ hasWriteError: boolean }>;
+  /** Null `fields` deletes the draft. */
+  scheduleWrite(key: FormDraftKey, fields: object | null): void;
+  /** Returns undefined when nothing is waiting to be written for `key`. */
+  getPendingFields(key: FormDraftKey): object | null | undefined;
+  flushWrites(): Promise<void>;
+  cancelWrite(key: FormDraftKey): void;
+  cancelAllWrites(): void;
+}
+
+function serializeDraftKey({ kind, date }: FormDraftKey): string {
+  return `${kind}/${date}`;
+}
+
+export function createFormDraftWriter(database: Database, onWritten: () => void): FormDraftWriter {
+  const pendingWrites = new Map<string, { key: FormDraftKey; fields: object | null }>();
+  const status = createStore(() => ({ hasWriteError: false }));
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function flushWrites() {
+    clearTimeout(timer);
+    timer = undefined;
+    if (pendingWrites.size === 0) return;
+    try {
+      // The batch is taken inside the task, so a write cancelled while it was queued is skipped.
+      const writtenBatch = await database.write(async (sql) => {
+        const batch = [...pendingWrites];
+        for (const [, { key, fields }] of batch) {
+          await (fields ? saveFormDraft(sql, key, fields) : deleteFormDraft(sql, key));
+        }
+        return batch;
+      });
+      for (const [id, write] of writtenBatch) {
+        if (pendingWrites.get(id) === write) pendingWrites.delete(id);
+      }
+      status.setState({ hasWriteError: false });
+      onWritten();
+    } catch {
+      status.setState({ hasWriteError: true });
+    }
+  }
+
+  return {
+    status,
+    scheduleWrite(key, fields) {
+      pendingWrites.set(serializeDraftKey(key), { key, fields });
+      timer ??= setTimeout(() => void flushWrites(), DRAFT_WRITE_DELAY_MS);
+    },
+    getPendingFields: (key) => pendingWrites.get(serializeDraftKey(key))?.fields,
+    flushWrites,
+    cancelWrite(key) {
+      pendingWrites.delete(serializeDraftKey(key));
+      if (pendingWrites.size === 0) status.setState({ hasWriteError: false });
+    },
+    cancelAllWrites() {
+      pendingWrites.clear();
+      status.setState({ hasWriteError: false });
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+
+import { useColors } from '../../shared/theme/theme';
+import { useEntitlementSync } from '../entitlement-sync';
+import { useEntitlement } from '../queries/entitlement-queries';
+import { useProfile } from '../queries/profile-queries';
+
+/** Keeps the splash screen up until the profile and the entitlement are read, so no screen flashes. */
+export function RootNavigator() {
+  const { background } = useColors();
+  const profile = useProfile();
+  const entitlement = useEntitlement();
+  const isReady = profile !== undefined && entitlement !== undefined;
+  useEntitlementSync();
+
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Protected guard={profile !== null}>
+          <Stack.Screen name="(journal)" />
+        </Stack.Protected>
+        <Stack.Protected guard={profile === null}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

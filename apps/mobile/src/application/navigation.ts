@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+
+import type { LocalDate } from '../domain/local-date';
+import type { DayPart } from '../domain/local-time';
+import type { Period } from '../domain/period';
+
+/** Goes back, or to Today when the screen was the first one opened. */
+export function closeScreen(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** After a purchase the paywall continues to `nextPath`, or closes when there is none. */
+export function getPaywallPath(nextPath?: string): string {
+  return nextPath ? `/paywall?next=${encodeURIComponent(nextPath)}` : '/paywall';
+}
+
+export function getCheckInPath(dayPart: DayPart, date: LocalDate): string {
+  return `/${dayPart}?date=${date}`;
+}
+
+export function getReviewPath({ kind, start }: Pick<Period, 'kind' | 'start'>): string {
+  return `/review/${kind}/${start}`;
+}

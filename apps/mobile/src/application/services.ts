@@ -1,0 +1,22 @@
+import { createContext, use, type ComponentType } from 'react';
+
+import type { Billing } from '../infrastructure/billing/billing';
+import type { Clock } from '../infrastructure/clock/clock';
+import type { Database } from '../infrastructure/database/database';
+import type { DateTimePickerProps } from '../infrastructure/date-time-picker/date-time-picker';
+
+/** Everything that differs between a phone, the dev entry and a test. An entry point builds it. */
+export interface Services {
+  database: Database;
+  clock: Clock;
+  billing: Billing;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}
