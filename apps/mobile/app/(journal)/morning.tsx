@@ -1,0 +1,1 @@
+export { MorningScreen as default } from '../../src/features/morning/morning-screen';

@@ -1,0 +1,1 @@
+export { ValueDetailScreen as default } from '../../../src/features/values/value-detail-screen';

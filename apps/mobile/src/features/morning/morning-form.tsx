@@ -1,0 +1,87 @@
+import { IfThenFields } from './if-then-fields';
+import { SuggestionList } from './suggestion-list';
+import { CheckInHeader } from '../../application/components/check-in-header';
+import { ValuePicker } from '../../application/components/value-picker';
+import { useCurrentTime } from '../../application/current-time';
+import type { FormDraft } from '../../application/forms/form-draft';
+import { FormErrorNotice } from '../../application/forms/form-error-notice';
+import { FormTextField } from '../../application/forms/form-text-field';
+import { RestoredDraftNotice } from '../../application/forms/restored-draft-notice';
+import { useFormField } from '../../application/forms/use-form-field';
+import { useFormSubmit } from '../../application/forms/use-form-submit';
+import { closeScreen } from '../../application/navigation';
+import type { DayEntry } from '../../domain/day-entry';
+import type { LocalDate } from '../../domain/local-date';
+import { toMorningChanges, type MorningFields } from '../../domain/morning';
+import type { MorningSuggestion } from '../../domain/morning-suggestions';
+import { TEXT_LIMITS } from '../../domain/text';
+import type { ValueWithUsage } from '../../domain/value';
+import { saveMorningAnswers } from '../../infrastructure/database/day-repository';
+import { Button } from '../../shared/components/button';
+import { Screen } from '../../shared/components/screen';
+
+interface MorningFormProps {
+  date: LocalDate;
+  entry: DayEntry | null;
+  form: FormDraft<MorningFields>;
+  values: ValueWithUsage[];
+  suggestions: MorningSuggestion[];
+}
+
+export function MorningForm({ date, entry, form, values, suggestions }: MorningFormProps) {
+  const isToday = useCurrentTime().today === date;
+  const question = isToday ? 'What will you finish today?' : 'What did you set out to finish?';
+  const { submitForm, hasSaveError } = useFormSubmit(form, {
+    tables: ['days'],
+    write: (sql, fields, now) =>
+      saveMorningAnswers(sql, date, toMorningChanges(fields, entry), now),
+    onSaved: closeScreen,
+  });
+
+  return (
+    <Screen
+      header={<CheckInHeader dayPart="morning" date={date} />}
+      footer={
+        <>
+          <FormErrorNotice form={form} hasSaveError={hasSaveError} />
+          <Button label="Save" onPress={submitForm} />
+        </>
+      }
+    >
+      <RestoredDraftNotice form={form} />
+      <FormTextField
+        form={form}
+        name="outcome"
+        label={question}
+        labelVariant="title"
+        placeholder="One thing, done by tonight"
+        variant="proseLarge"
+        limit={TEXT_LIMITS.title}
+        minLineCount={2}
+        isSingleParagraph
+      />
+      <SuggestionList form={form} suggestions={suggestions} isToday={isToday} />
+      <ValueField form={form} values={values} />
+      <FormTextField
+        form={form}
+        name="obstacle"
+        label="What is likely to get in the way?"
+        placeholder="Look in yourself first"
+        limit={TEXT_LIMITS.body}
+      />
+      <IfThenFields form={form} />
+    </Screen>
+  );
+}
+
+function ValueField({ form, values }: Pick<MorningFormProps, 'form' | 'values'>) {
+  const { value, setValue } = useFormField(form, 'valueId');
+  return (
+    <ValuePicker
+      label="Which value does it serve?"
+      values={values}
+      selectedId={value}
+      onChange={setValue}
+    />
+  );
+}

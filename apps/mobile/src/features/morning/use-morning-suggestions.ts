@@ -1,0 +1,23 @@
+import { useCurrentTime } from '../../application/current-time';
+import { useDayEntry } from '../../application/queries/day-queries';
+import { useAccess } from '../../application/queries/entitlement-queries';
+import { useReview } from '../../application/queries/review-queries';
+import { isDateLocked } from '../../domain/access';
+import { addDays, type LocalDate } from '../../domain/local-date';
+import { listMorningSuggestions, type MorningSuggestion } from '../../domain/morning-suggestions';
+import { getPeriod, getPreviousPeriod } from '../../domain/period';
+import { getReviewDate } from '../../domain/review';
+
+/** Returns undefined while loading. Text outside the history window is not offered. */
+export function useMorningSuggestions(date: LocalDate): MorningSuggestion[] | undefined {
+  const access = useAccess();
+  const { timeZone } = useCurrentTime();
+  const entry = useDayEntry(addDays(date, -1));
+  const review = useReview(getPreviousPeriod(getPeriod('week', date)));
+  if (entry === undefined || review === undefined) return undefined;
+
+  return listMorningSuggestions(
+    entry && !isDateLocked(entry.date, access) ? entry : null,
+    review && !isDateLocked(getReviewDate(review, timeZone), access) ? review : null,
+  );
+}

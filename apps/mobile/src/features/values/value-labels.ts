@@ -1,0 +1,9 @@
+import type { LocalDate } from '../../domain/local-date';
+import type { ValueWithUsage } from '../../domain/value';
+import { formatRelativeDate } from '../../shared/format/date-format';
+
+export function describeLastServed({ lastServedDate }: ValueWithUsage, today: LocalDate): string {
+  return lastServedDate
+    ? `Last served ${formatRelativeDate(lastServedDate, today)}`
+    : 'Not served yet';
+}

@@ -1,0 +1,19 @@
+import { TextInput } from 'react-native';
+
+import { createTestDatabase } from './test-database';
+import { createFakeBilling } from '../dev/fake-billing';
+
+/** Tests pick a value with `fireEvent.changeText` on the element labelled "<label> picker". */
+function FakeDateTimePicker({ label, onChange, ...pickerProps }) {
+  return <TextInput {...pickerProps} aria-label={`${label} picker`} onChangeText={onChange} />;
+}
+
+export function createTestServices() {
+  const clock = { timeZone: 'UTC', getNow: () => new Date(), getTimeZone: () => clock.timeZone };
+  return {
+    database: createTestDatabase(),
+    clock,
+    billing: createFakeBilling(),
+    DateTimePicker: FakeDateTimePicker,
+  };
+}
