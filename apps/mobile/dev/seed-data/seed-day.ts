@@ -1,0 +1,83 @@
+import { getCyclicItem } from './cyclic-item';
+import weekdayTemplates from './weekday-templates.json';
+import weekendTemplates from './weekend-templates.json';
+import { createEmptyDayEntry, type DayEntry } from '../../src/domain/day-entry';
+import { joinIfThen } from '../../src/domain/if-then';
+import { getWeekdayIndex, type LocalDate } from '../../src/domain/local-date';
+
+type Scenario = Partial<
+  Pick<DayEntry, 'middayStatus' | 'evDone' | 'obstacleAppeared' | 'followedRule'>
+>;
+
+const UNOBSTRUCTED: Scenario = {
+  middayStatus: 'yes',
+  evDone: 'yes',
+  obstacleAppeared: false,
+  followedRule: 'na',
+};
+const RULE_WORKED: Scenario = {
+  middayStatus: 'yes',
+  evDone: 'yes',
+  obstacleAppeared: true,
+  followedRule: 'yes',
+};
+const RULE_FELL_SHORT: Scenario = { evDone: 'partly', obstacleAppeared: true, followedRule: 'yes' };
+const RULE_IGNORED: Scenario = {
+  middayStatus: 'no',
+  evDone: 'partly',
+  obstacleAppeared: true,
+  followedRule: 'no',
+};
+const DONE_WITHOUT_RULE: Scenario = { evDone: 'yes', obstacleAppeared: true, followedRule: 'no' };
+const SWITCHED: Scenario = {
+  middayStatus: 'switched',
+  evDone: 'no',
+  obstacleAppeared: true,
+  followedRule: 'no',
+};
+const MORNING_ONLY: Scenario = {};
+
+/** Null is a missed day. The length is prime, so a scenario rarely meets the same template or weekday. */
+// prettier-ignore
+const SCENARIOS = [
+  RULE_WORKED, RULE_IGNORED, UNOBSTRUCTED, null, RULE_WORKED, SWITCHED, RULE_FELL_SHORT, RULE_WORKED,
+  DONE_WITHOUT_RULE, RULE_WORKED, UNOBSTRUCTED, RULE_IGNORED, RULE_WORKED, MORNING_ONLY, UNOBSTRUCTED,
+  RULE_WORKED, null, null, UNOBSTRUCTED, RULE_FELL_SHORT, RULE_WORKED, SWITCHED, UNOBSTRUCTED,
+  RULE_WORKED, MORNING_ONLY, RULE_WORKED, RULE_IGNORED, UNOBSTRUCTED, RULE_WORKED, null, UNOBSTRUCTED,
+  SWITCHED, RULE_WORKED, RULE_WORKED, RULE_FELL_SHORT, UNOBSTRUCTED, DONE_WITHOUT_RULE,
+];
+
+const SWITCH_NOTES = [
+  'The builder rang about a leak and I went to site.',
+  'Planning asked for a revised elevation by tonight.',
+  'Slept badly and took on easier jobs instead.',
+];
+
+/** Returns null for a day without an entry. */
+export function buildSeedDay(date: LocalDate, ageInDays: number): DayEntry | null {
+  const scenario = getCyclicItem(SCENARIOS, ageInDays);
+  if (!scenario) return null;
+
+  const templates = getWeekdayIndex(date) < 5 ? weekdayTemplates : weekendTemplates;
+  const { workDone, result, partialResult, avoided, ...morning } = getCyclicItem(
+    templates,
+    ageInDays,
+  );
+  const entry = {
+    ...createEmptyDayEntry(date, `${date}T21:00:00.000Z`),
+    ...morning,
+    ...scenario,
+    ifThen: joinIfThen(morning),
+  };
+
+  switch (entry.evDone) {
+    case 'yes':
+      return { ...entry, workDone, result, avoided: entry.obstacleAppeared ? avoided : null };
+    case 'partly':
+      return { ...entry, workDone, result: partialResult, avoided };
+    case 'no':
+      return { ...entry, avoided, middayNote: getCyclicItem(SWITCH_NOTES, ageInDays) };
+    case null:
+      return entry;
+  }
+}
