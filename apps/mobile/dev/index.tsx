@@ -1,9 +1,12 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { PhoneFrame, shouldShowPhoneFrame } from './browser/phone-frame';
 import { DevApp } from './dev-app';
+
+// react-native-web lacks this function.
+AccessibilityInfo.sendAccessibilityEvent ??= () => undefined;
 
 registerRootComponent(Platform.OS === 'web' && shouldShowPhoneFrame() ? PhoneFrame : DevApp);

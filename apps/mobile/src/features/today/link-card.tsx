@@ -13,15 +13,27 @@ interface LinkCardProps {
   icon: IconName;
   title: string;
   status: string;
+  accessibilityLabel?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function LinkCard({ icon, title, status, trailing, onPress }: LinkCardProps) {
+export function LinkCard({
+  icon,
+  title,
+  status,
+  accessibilityLabel,
+  trailing,
+  onPress,
+}: LinkCardProps) {
   const { fontScale } = useWindowDimensions();
   return (
-    <Card onPress={onPress} style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}>
+    <Card
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
+    >
       <View style={styles.heading}>
         <Icon name={icon} color="accentText" size={20} />
         <Text variant="label" style={styles.title}>

@@ -1,43 +1,46 @@
 import { router } from 'expo-router';
 
+import type { CheckInDay } from './use-check-in-days';
 import { useCurrentTime } from '../../application/current-time';
-import type { DayEntry } from '../../domain/day-entry';
+import { useAccess } from '../../application/queries/entitlement-queries';
+import { isEveningDue } from '../../domain/evening';
 import { getDayPart } from '../../domain/local-time';
 import { getValueName, type Value } from '../../domain/value';
 import { OutcomeCard } from '../../shared/components/outcome-card';
 import { joinLabels } from '../../shared/format/label-format';
 
+const SET_OUTCOME_ACTION = { label: 'Set the outcome', onPress: () => router.navigate('/morning') };
+const CLOSE_DAY_ACTION = { label: 'Close the day', onPress: () => router.navigate('/evening') };
+
 interface MorningCardProps {
-  entry: DayEntry | null;
+  day: CheckInDay;
+  eveningDay: CheckInDay;
   values: Value[];
 }
 
-function openMorning() {
-  router.navigate('/morning');
-}
+export function MorningCard({ day: { entry, draftKinds }, eveningDay, values }: MorningCardProps) {
+  const { today, hour } = useCurrentTime();
+  const { isEntitled } = useAccess();
+  const valueName = getValueName(values, entry?.valueId ?? null);
 
-export function MorningCard({ entry, values }: MorningCardProps) {
-  const dayPart = getDayPart(useCurrentTime().hour);
-  if (!entry?.outcome) {
-    return (
-      <OutcomeCard
-        dayPart={dayPart}
-        overline="Morning"
-        title="What will you finish today?"
-        action={{ label: 'Set the outcome', onPress: openMorning }}
-        onPress={openMorning}
-      />
-    );
+  function getAction() {
+    if (isEntitled && !eveningDay.isEveningSaved && isEveningDue(eveningDay.date, today, hour))
+      return CLOSE_DAY_ACTION;
+    return entry?.outcome ? undefined : SET_OUTCOME_ACTION;
   }
 
-  const valueName = getValueName(values, entry.valueId);
   return (
     <OutcomeCard
-      dayPart={dayPart}
-      overline={joinLabels('Morning', valueName && `Serves ${valueName}`)}
-      title={entry.outcome}
-      ifThen={entry.ifThen}
-      onPress={openMorning}
+      dayPart={getDayPart(hour)}
+      overline={joinLabels(
+        'Morning',
+        valueName && `Serves ${valueName}`,
+        draftKinds.includes('morning') && 'Draft kept',
+      )}
+      title={entry?.outcome || 'What will you finish today?'}
+      ifThen={entry?.ifThen}
+      action={getAction()}
+      onPress={SET_OUTCOME_ACTION.onPress}
     />
   );
 }

@@ -10,15 +10,23 @@ interface CardProps {
   /** `inset` is for a card on a sheet, and `dashed` for content that does not exist yet. */
   variant?: 'surface' | 'inset' | 'dashed';
   onPress?: () => void;
+  /** For a pressable card whose text does not say everything. */
+  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, variant = 'surface', onPress, style }: CardProps) {
+export function Card({
+  children,
+  variant = 'surface',
+  onPress,
+  accessibilityLabel,
+  style,
+}: CardProps) {
   const styles = useStyles();
   const cardStyle = [styles.card, styles[variant], style];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
-    <Touchable onPress={onPress} style={cardStyle}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={cardStyle}>
       {children}
     </Touchable>
   );

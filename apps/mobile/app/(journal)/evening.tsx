@@ -1,0 +1,1 @@
+export { EveningScreen as default } from '../../src/features/evening/evening-screen';

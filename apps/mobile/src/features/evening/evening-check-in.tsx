@@ -1,0 +1,45 @@
+import { useState, type ReactNode } from 'react';
+
+import { useEveningDay } from './evening-day';
+import { EveningEditor } from './form/evening-editor';
+import { EveningSummary } from './summary/evening-summary';
+import { isEveningSaved } from '../../domain/evening';
+import type { LocalDate } from '../../domain/local-date';
+import { DoubleTapGuard } from '../../shared/components/double-tap-guard';
+import { Screen } from '../../shared/components/screen';
+
+interface EveningCheckInProps {
+  date: LocalDate;
+  /** False for a past day, whose next morning has already come. */
+  isLatestEvening: boolean;
+  dateNotice: ReactNode;
+}
+
+/** Opens on the summary when the evening is saved, and otherwise on the form. */
+export function EveningCheckIn({ date, isLatestEvening, dateNotice }: EveningCheckInProps) {
+  const day = useEveningDay(date);
+  const [view, setView] = useState<'form' | 'summary' | 'summaryAfterSave'>();
+  if (day && !view) setView(isEveningSaved(day.entry, day.customAnswers) ? 'summary' : 'form');
+  if (!day || !view) return <Screen />;
+
+  if (view === 'form' || !day.entry) {
+    return (
+      <EveningEditor
+        day={day}
+        dateNotice={dateNotice}
+        onSaved={() => setView('summaryAfterSave')}
+      />
+    );
+  }
+  return (
+    <DoubleTapGuard isEnabled={view === 'summaryAfterSave'}>
+      <EveningSummary
+        day={day}
+        entry={day.entry}
+        isLatestEvening={isLatestEvening}
+        dateNotice={dateNotice}
+        onEdit={() => setView('form')}
+      />
+    </DoubleTapGuard>
+  );
+}

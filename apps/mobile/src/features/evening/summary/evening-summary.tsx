@@ -1,0 +1,99 @@
+import { sizes, spacing } from '@firsthand/design-tokens';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CheckInHeader } from '../../../application/components/check-in-header';
+import { SkylineScreen } from '../../../application/components/skyline-screen';
+import { closeScreen } from '../../../application/navigation';
+import { useFormDraftKeys } from '../../../application/queries/form-draft-queries';
+import type { DayEntry } from '../../../domain/day-entry';
+import { isOutcomeOfferedAgain } from '../../../domain/morning-suggestions';
+import { Button } from '../../../shared/components/button';
+import { FocusedHeading } from '../../../shared/components/focused-heading';
+import { ListCard } from '../../../shared/components/list-card';
+import { ListRow } from '../../../shared/components/list-row';
+import { Notice } from '../../../shared/components/notice';
+import { TextButton } from '../../../shared/components/text-button';
+import { Timeline } from '../../../shared/components/timeline';
+import type { EveningDay } from '../evening-day';
+import { RecentDaysCard } from './recent-days-card';
+import { listSummaryItems } from './summary-items';
+
+interface EveningSummaryProps {
+  day: EveningDay;
+  entry: DayEntry;
+  isLatestEvening: boolean;
+  dateNotice: ReactNode;
+  onEdit: () => void;
+}
+
+export function EveningSummary({
+  day,
+  entry,
+  isLatestEvening,
+  dateNotice,
+  onEdit,
+}: EveningSummaryProps) {
+  const { date } = day;
+  const hasDraft = useFormDraftKeys({ start: date, end: date })?.some(
+    ({ kind }) => kind === 'evening',
+  );
+  const activeQuestionCount = day.customQuestions.filter((question) => question.active).length;
+
+  return (
+    <SkylineScreen
+      skyline={{ dayPart: 'evening', width: 160, isAnimated: true }}
+      bannerContent={
+        <>
+          <CheckInHeader
+            dayPart="evening"
+            date={date}
+            isOverArtwork
+            trailing={<TextButton label="Edit" color="heroAccent" onPress={onEdit} />}
+          />
+          <View style={styles.title}>
+            <FocusedHeading color="heroText">Day closed.</FocusedHeading>
+          </View>
+        </>
+      }
+      footer={<Button label="Done" onPress={closeScreen} />}
+    >
+      {dateNotice}
+      {hasDraft && (
+        <Notice
+          icon="draft"
+          message="You have changes that are not saved."
+          action={{ label: 'Continue', onPress: onEdit }}
+        />
+      )}
+      <Timeline items={listSummaryItems(entry, day)} />
+      <RecentDaysCard endDate={date} isLatestEvening={isLatestEvening} />
+      <ListCard>
+        {isLatestEvening && isOutcomeOfferedAgain(entry) && (
+          <ListRow
+            icon="carryOver"
+            title="Tomorrow’s check-in will offer this again."
+            titleVariant="body"
+          />
+        )}
+        <ListRow
+          icon="customQuestions"
+          title="Custom questions"
+          detail={activeQuestionCount > 0 ? `${activeQuestionCount} active` : 'Add your own'}
+          onPress={() => router.navigate('/custom-questions')}
+        />
+      </ListCard>
+    </SkylineScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The right padding keeps the title clear of the moon.
+  title: {
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.xl,
+    paddingLeft: sizes.screenMargin,
+    paddingRight: 108,
+  },
+});
