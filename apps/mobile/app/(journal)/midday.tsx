@@ -1,0 +1,1 @@
+export { MiddayScreen as default } from '../../src/features/midday/midday-screen';
