@@ -40,6 +40,21 @@ export function DevPanel() {
         options={{ Free: null, Yearly: 'year', Monthly: 'month', Lifetime: 'lifetime' }}
       />
       <SettingControl
+        label="Renewal"
+        name="isAutoRenewing"
+        options={{ Renews: true, Cancelled: false }}
+      />
+      <SettingControl
+        label="Subscription on hold or beside Lifetime"
+        name="inactiveSubscription"
+        options={{ None: null, Yearly: 'year', Monthly: 'month' }}
+      />
+      <SettingControl
+        label="Free trial"
+        name="isTrialOffered"
+        options={{ Offered: true, 'Not offered': false }}
+      />
+      <SettingControl
         label="Next purchase"
         name="nextPurchaseResult"
         options={{
@@ -47,12 +62,18 @@ export function DevPanel() {
           Cancels: 'cancelled',
           Fails: 'failed',
           'Stays pending': 'pending',
+          'Already owned': 'alreadyOwned',
         }}
       />
       <SettingControl
         label="Store"
         name="isStoreReachable"
         options={{ Reachable: true, Unreachable: false }}
+      />
+      <SettingControl
+        label="Store delay"
+        name="storeDelayMs"
+        options={{ None: 0, '3 seconds': 3000 }}
       />
     </View>
   );

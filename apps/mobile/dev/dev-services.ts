@@ -25,5 +25,6 @@ export const devServices: Services = {
   database: addWriteFailureSetting(createDatabase(() => openExpoSqlConnection('firsthand-dev.db'))),
   clock: systemClock,
   billing: createFakeBilling(devSettings),
+  legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
   DateTimePicker: isBrowser ? BrowserDateTimePicker : NativeDateTimePicker,
 };

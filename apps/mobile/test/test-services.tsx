@@ -14,6 +14,7 @@ export function createTestServices() {
     database: createTestDatabase(),
     clock,
     billing: createFakeBilling(),
+    legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
     DateTimePicker: FakeDateTimePicker,
   };
 }

@@ -7,13 +7,27 @@ import type { StoreEntitlement } from '../infrastructure/billing/billing';
 import { saveEntitlement } from '../infrastructure/database/entitlement-repository';
 import { useAppStateListener } from '../shared/hooks/use-app-state-listener';
 
-/** Returns a function that makes a successful store reply the cached entitlement. */
-export function useCacheEntitlement(): (storeEntitlement: StoreEntitlement) => Promise<void> {
+type CacheEntitlement = (reply: StoreEntitlement | Promise<StoreEntitlement>) => Promise<void>;
+
+// Shared by every caller, because the replies to their requests can arrive in any order.
+let lastSequenceNumber = 0;
+let cachedSequenceNumber = 0;
+
+/**
+ * Returns a function that makes a successful store reply the cached entitlement. A reply is dropped
+ * when that of a later call is already cached, so a slow refresh cannot undo a purchase.
+ */
+export function useCacheEntitlement(): CacheEntitlement {
   const { database, clock } = useServices();
   const queryClient = useQueryClient();
   return useCallback(
-    async (storeEntitlement) => {
-      const entitlement = { ...storeEntitlement, checkedAt: clock.getNow().toISOString() };
+    async (reply) => {
+      lastSequenceNumber += 1;
+      const sequenceNumber = lastSequenceNumber;
+      const entitlement = { ...(await reply), checkedAt: clock.getNow().toISOString() };
+      if (sequenceNumber < cachedSequenceNumber) return;
+      cachedSequenceNumber = sequenceNumber;
+
       // A purchase takes effect even when it cannot be stored; the next refresh writes it again.
       await database.write((sql) => saveEntitlement(sql, entitlement)).catch(() => undefined);
       queryClient.setQueryData(ENTITLEMENT_QUERY_KEY, entitlement);
@@ -22,19 +36,29 @@ export function useCacheEntitlement(): (storeEntitlement: StoreEntitlement) => P
   );
 }
 
-/** Asks the store at launch, on foreground and when it reports a change. A failure keeps the cache. */
-export function useEntitlementSync(): void {
+/** Returns a function that asks the store and caches its reply. A failure keeps the cache and gives null. */
+export function useRefreshEntitlement(): () => Promise<StoreEntitlement | null> {
   const { billing } = useServices();
   const cacheEntitlement = useCacheEntitlement();
-  const refreshEntitlement = useCallback(() => {
-    billing.getEntitlement().then(cacheEntitlement, () => undefined);
+  return useCallback(() => {
+    const reply = billing.getEntitlement();
+    return cacheEntitlement(reply).then(
+      () => reply,
+      () => null,
+    );
   }, [billing, cacheEntitlement]);
+}
+
+/** Asks the store at launch, on foreground and when it reports a change. */
+export function useEntitlementSync(): void {
+  const { billing } = useServices();
+  const refreshEntitlement = useRefreshEntitlement();
 
   useEffect(() => {
-    refreshEntitlement();
-    return billing.addChangeListener(refreshEntitlement);
+    void refreshEntitlement();
+    return billing.addChangeListener(() => void refreshEntitlement());
   }, [billing, refreshEntitlement]);
   useAppStateListener((status) => {
-    if (status === 'active') refreshEntitlement();
+    if (status === 'active') void refreshEntitlement();
   });
 }

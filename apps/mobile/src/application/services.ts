@@ -4,12 +4,14 @@ import type { Billing } from '../infrastructure/billing/billing';
 import type { Clock } from '../infrastructure/clock/clock';
 import type { Database } from '../infrastructure/database/database';
 import type { DateTimePickerProps } from '../infrastructure/date-time-picker/date-time-picker';
+import type { LegalUrls } from '../infrastructure/environment';
 
 /** Everything that differs between a phone, the dev entry and a test. An entry point builds it. */
 export interface Services {
   database: Database;
   clock: Clock;
   billing: Billing;
+  legalUrls: LegalUrls;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 

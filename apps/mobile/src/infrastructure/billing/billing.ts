@@ -1,13 +1,20 @@
 import type { Entitlement, Plan } from '../../domain/entitlement';
 
+export interface BillingPeriod {
+  count: number;
+  unit: 'day' | 'week' | 'month' | 'year';
+}
+
 export interface Product {
   /** The store's product identifier. */
   id: string;
   plan: Plan;
   /** Localised by the store, with its currency. */
   displayPrice: string;
+  /** The time that `displayPrice` pays for. Null for a one-time purchase. */
+  period: BillingPeriod | null;
   /** Null when the store offers this user no free trial. */
-  trial: { count: number; unit: 'day' | 'week' | 'month' | 'year' } | null;
+  trial: BillingPeriod | null;
 }
 
 export type StoreEntitlement = Omit<Entitlement, 'checkedAt'>;
@@ -23,6 +30,8 @@ export interface Billing {
   getEntitlement(): Promise<StoreEntitlement>;
   /** The bearer token for the mentor server, or null without an active purchase. */
   getPurchaseProof(): Promise<string | null>;
-  /** Calls `listener` when a purchase changes outside `purchase`. Returns the unsubscribe function. */
+  /** Opens the store's own page, where the user can cancel the subscription or fix its payment. */
+  manageSubscription(): Promise<void>;
+  /** Calls `listener` when the store reports a changed purchase. Returns the unsubscribe function. */
   addChangeListener(listener: () => void): () => void;
 }

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+
+import { BillingStatusNotice } from './billing-status-notice';
+import { RenewalWarning } from './renewal-warning';
+import { getOwnedPlan, isSubscriptionPlan } from '../../domain/entitlement';
+import { Icon } from '../../shared/components/icon';
+import { ListCard } from '../../shared/components/list-card';
+import { ListRow } from '../../shared/components/list-row';
+import { Section } from '../../shared/components/section';
+import { formatPlanStatus, PLAN_LABELS } from '../../shared/format/plan-format';
+import { useCurrentTime } from '../current-time';
+import { getPaywallPath } from '../navigation';
+import { useEntitlement } from '../queries/entitlement-queries';
+import { useBillingActions } from '../use-billing-actions';
+
+/** The user's plan, with rows to buy, change, manage and restore it. */
+export function SubscriptionSection() {
+  const entitlement = useEntitlement() ?? null;
+  const { timeZone } = useCurrentTime();
+  const { status, manageSubscription, restorePurchases } = useBillingActions();
+  const ownedPlan = getOwnedPlan(entitlement);
+  const hasSubscription = isSubscriptionPlan(ownedPlan) || !!entitlement?.renewingPlan;
+
+  return (
+    <Section title="Your plan">
+      <RenewalWarning />
+      <ListCard>
+        <ListRow
+          accessible
+          icon="subscription"
+          title={ownedPlan ? `Firsthand Plus · ${PLAN_LABELS[ownedPlan]}` : 'Free plan'}
+          subtitle={formatPlanStatus(entitlement, timeZone)}
+        />
+        {ownedPlan !== 'lifetime' && (
+          <ListRow
+            icon={ownedPlan ? 'edit' : 'arrowUp'}
+            title={ownedPlan ? 'Change plan' : 'Upgrade to Plus'}
+            onPress={() => router.navigate(getPaywallPath())}
+          />
+        )}
+        {hasSubscription && (
+          <ListRow
+            icon="calendar"
+            title="Manage subscription"
+            trailing={<Icon name="externalLink" color="textTertiary" size={18} />}
+            onPress={manageSubscription}
+          />
+        )}
+        <ListRow
+          icon="restore"
+          title="Restore purchases"
+          trailing={null}
+          onPress={restorePurchases}
+        />
+      </ListCard>
+      {status !== 'idle' && <BillingStatusNotice status={status} />}
+    </Section>
+  );
+}
