@@ -1,6 +1,6 @@
-import { insertRows } from './row-writer';
+import { insertRows, upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
-import type { CustomQuestion } from '../../domain/custom-question';
+import type { CustomQuestion, CustomQuestionWithUsage } from '../../domain/custom-question';
 
 type CustomQuestionRow = { id: string; text: string; active: number; sort_order: number };
 
@@ -24,9 +24,28 @@ export async function listCustomQuestions(sql: SqlExecutor): Promise<CustomQuest
   return rows.map(toCustomQuestion);
 }
 
+export async function listCustomQuestionsWithUsage(
+  sql: SqlExecutor,
+): Promise<CustomQuestionWithUsage[]> {
+  const rows = await sql.getAll<CustomQuestionRow & { answer_count: number }>(
+    `SELECT *, (SELECT count(*) FROM custom_answers WHERE question_id = custom_questions.id) AS answer_count
+     FROM custom_questions ORDER BY sort_order, id`,
+  );
+  return rows.map((row) => ({ ...toCustomQuestion(row), answerCount: row.answer_count }));
+}
+
 export function insertCustomQuestions(
   sql: SqlExecutor,
   questions: readonly CustomQuestion[],
 ): Promise<void> {
   return insertRows(sql, 'custom_questions', questions.map(toCustomQuestionRow));
+}
+
+export function saveCustomQuestion(sql: SqlExecutor, question: CustomQuestion): Promise<void> {
+  return upsertRow(sql, 'custom_questions', ['id'], toCustomQuestionRow(question));
+}
+
+/** The foreign key of `custom_answers` rejects a `questionId` that has answers. */
+export function deleteCustomQuestion(sql: SqlExecutor, questionId: string): Promise<void> {
+  return sql.run('DELETE FROM custom_questions WHERE id = ?', [questionId]);
 }

@@ -1,0 +1,1 @@
+export { CustomQuestionsScreen as default } from '../../src/features/custom-questions/custom-questions-screen';

@@ -1,0 +1,18 @@
+import { expect, test } from '../support/app-fixture';
+
+const OWN_QUESTION = 'What did you learn?';
+const IDEA_QUESTION = 'Which fact changed your mind?';
+
+test('added and reordered questions are kept after a restart', async ({ app, page }) => {
+  await app.openPath('/custom-questions', { seed: 'empty', tier: 'plus' });
+  await app.tapButton('Write a question');
+  await app.fillField('Question', OWN_QUESTION);
+  await app.tapButton('Add question');
+  await app.tapButton(/^Add idea: Rationality/);
+  await app.tapButton(`Move up: ${IDEA_QUESTION}`);
+
+  const questionRows = app.getControl('button', /^Edit:/);
+  await expect(questionRows).toContainText([IDEA_QUESTION, OWN_QUESTION]);
+  await page.reload();
+  await expect(questionRows).toContainText([IDEA_QUESTION, OWN_QUESTION]);
+});
