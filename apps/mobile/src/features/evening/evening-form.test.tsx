@@ -211,7 +211,7 @@ describe('saving', () => {
     const app = await openEvening({ journal: { customQuestions: [QUESTION] } });
     await pressTab('Yours');
     fillField(QUESTION.text, 'The walk');
-    await pressButton('Save and close the day');
+    await pressButton('Close the day');
 
     expect(await app.database.read((sql) => listCustomAnswers(sql, TODAY))).toMatchObject([
       { questionText: QUESTION.text, text: 'The walk' },
@@ -264,7 +264,7 @@ describe('saving', () => {
     await openEvening();
     await pressRadio('Yes');
     await pressTab('Avoided');
-    await pressButton('Save and close the day');
+    await pressButton('Close the day');
     await pressButton('Done');
 
     expect(screen.getByText('Day closed.')).toBeVisible();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDay } from '../../../test/builders';
+import { buildDay, buildReview } from '../../../test/builders';
 import { renderApp } from '../../../test/render-app';
 import { pressButton, pressRadio } from '../../../test/user-actions';
 
@@ -100,5 +100,22 @@ describe('the link to finish yesterday', () => {
     await openToday(options);
 
     expect(queryButton(FINISH_LINK)).toBeNull();
+  });
+});
+
+describe('the pending review row', () => {
+  const days = [buildDay('2027-01-06')];
+
+  test("opens last week's review", async () => {
+    const app = await renderApp({ journal: { days } });
+    await pressButton(/Review last week/);
+
+    expect(app.getPathname()).toBe('/review/week/2027-01-04');
+  });
+
+  test('is absent once that review is complete', async () => {
+    await renderApp({ journal: { days, reviews: [buildReview('week', '2027-01-04')] } });
+
+    expect(queryButton(/Review last week/)).toBeNull();
   });
 });

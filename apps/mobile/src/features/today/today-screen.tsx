@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { EveningCard, MiddayCard } from './check-in-cards';
 import { LinkCardRow } from './link-card';
 import { MorningCard } from './morning-card';
+import { PendingReviewRow } from './pending-review-row';
 import { UnfinishedEveningLink } from './unfinished-evening-link';
 import { useCheckInDays } from './use-check-in-days';
 import { ValuesCard } from './values-card';
+import { usePendingWeeklyReview } from '../../application/queries/review-queries';
 import { useValues } from '../../application/queries/value-queries';
 import { Screen } from '../../shared/components/screen';
 import { ScreenTitle } from '../../shared/components/screen-title';
@@ -14,7 +16,8 @@ import { formatDate } from '../../shared/format/date-format';
 export function TodayScreen() {
   const checkInDays = useCheckInDays();
   const values = useValues();
-  if (!checkInDays || !values) return <Screen />;
+  const pendingWeek = usePendingWeeklyReview();
+  if (!checkInDays || !values || pendingWeek === undefined) return <Screen />;
 
   const { currentDay, previousDay, eveningDay } = checkInDays;
   const today = currentDay.date;
@@ -29,6 +32,7 @@ export function TodayScreen() {
         </LinkCardRow>
         {eveningDay !== previousDay && <UnfinishedEveningLink day={previousDay} />}
       </View>
+      {pendingWeek && <PendingReviewRow week={pendingWeek} />}
       <LinkCardRow>
         <ValuesCard values={values} />
       </LinkCardRow>

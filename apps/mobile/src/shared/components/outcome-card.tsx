@@ -9,6 +9,9 @@ import type { DayPart } from '../../domain/local-time';
 import { Skyline } from '../artwork/skyline';
 import { createStylesHook } from '../theme/theme';
 
+/** A longer title is set smaller, so that the card does not fill the screen. */
+const LONG_TITLE_LENGTH = 90;
+
 interface OutcomeCardProps {
   dayPart: DayPart;
   overline: string;
@@ -45,7 +48,7 @@ export function OutcomeCard({
         <Text variant="overline" color="heroLabel">
           {overline}
         </Text>
-        <Text variant="title" color="heroText">
+        <Text variant={title.length > LONG_TITLE_LENGTH ? 'proseLarge' : 'title'} color="heroText">
           {title}
         </Text>
       </View>

@@ -81,7 +81,7 @@ function EveningForm({
             primary={
               nextStep
                 ? { label: 'Next', onPress: () => showStep(nextStep) }
-                : { label: 'Save and close the day', onPress: saveEvening }
+                : { label: 'Close the day', onPress: saveEvening }
             }
           />
         </>

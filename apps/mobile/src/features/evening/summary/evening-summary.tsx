@@ -80,7 +80,7 @@ export function EveningSummary({
         <ListRow
           icon="customQuestions"
           title="Custom questions"
-          detail={activeQuestionCount > 0 ? `${activeQuestionCount} active` : 'Add your own'}
+          detail={activeQuestionCount > 0 ? `${activeQuestionCount} active` : 'Add'}
           onPress={() => router.navigate('/custom-questions')}
         />
       </ListCard>
