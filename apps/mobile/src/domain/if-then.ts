@@ -7,8 +7,9 @@ export interface IfThenClauses {
 
 /** Builds "If …, then …." without doubling a keyword or punctuation that the user typed. */
 export function joinIfThen({ ifClause, thenClause }: IfThenClauses): string {
-  const condition = ifClause.replace(/^if\s+/i, '').replace(/,$/, '');
-  const response = thenClause.replace(/^then\s+/i, '');
+  // A full stop after a word with another one, as in "p.m.", does not end a sentence and stays.
+  const condition = trimIfClause(ifClause).replace(/((?:^|\s)[^\s.]+)\.$/, '$1');
+  const response = thenClause.replace(/^then[,:]?\s+/i, '');
   const fullStop = /[\p{L}\p{N})]$/u.test(response) ? '.' : '';
   return `If ${condition}, then ${response}${fullStop}`;
 }
@@ -22,10 +23,14 @@ export function getIfThenClauses({
   if (ifClause !== null && thenClause !== null) return { ifClause, thenClause };
   const [, condition = ifThen, response = ''] = /^(.*?)\bthen\b(.*)$/is.exec(ifThen) ?? [];
   return {
-    ifClause: condition
-      .trim()
-      .replace(/^if\s+/i, '')
-      .replace(/,$/, ''),
+    ifClause: trimIfClause(condition),
     thenClause: response.replace(/^[,:]/, '').trim(),
   };
+}
+
+function trimIfClause(text: string): string {
+  return text
+    .trim()
+    .replace(/^if\s+/i, '')
+    .replace(/,$/, '');
 }

@@ -18,12 +18,11 @@ export const MORNING_START_HOUR = 4;
 const MIDDAY_START_HOUR = 11;
 const EVENING_START_HOUR = 17;
 
-/**
- * Takes `timeZone` explicitly because Hermes keeps the zone it started in, so `Date` getters are
- * wrong after the phone changes zone.
- */
-export function getLocalTime(instant: Date, timeZone: string): LocalTime {
-  const parts = new Intl.DateTimeFormat('en-US', {
+/** Constructing an `Intl.DateTimeFormat` is slow on Hermes, so one is built for each zone. */
+const formattersByTimeZone: Record<string, Intl.DateTimeFormat> = {};
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  formattersByTimeZone[timeZone] ??= new Intl.DateTimeFormat('en-US', {
     timeZone,
     year: 'numeric',
     month: '2-digit',
@@ -31,7 +30,16 @@ export function getLocalTime(instant: Date, timeZone: string): LocalTime {
     hour: '2-digit',
     minute: '2-digit',
     hourCycle: 'h23',
-  }).formatToParts(instant);
+  });
+  return formattersByTimeZone[timeZone];
+}
+
+/**
+ * Takes `timeZone` explicitly because Hermes keeps the zone it started in, so `Date` getters are
+ * wrong after the phone changes zone.
+ */
+export function getLocalTime(instant: Date, timeZone: string): LocalTime {
+  const parts = getFormatter(timeZone).formatToParts(instant);
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map((part) => [part.type, part.value]),
   );

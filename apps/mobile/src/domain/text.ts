@@ -31,9 +31,9 @@ export function validateText(
   return `Keep this to ${limit.toLocaleString()} characters. It has ${length.toLocaleString()}.`;
 }
 
-/** Upper-casing first maps ß to ss; the replacement makes sigma independent of its position. */
+/** The round trip maps ẞ to ß and ß to ss; the replacement makes sigma independent of its position. */
 function foldCase(text: string): string {
-  return text.toUpperCase().toLowerCase().replaceAll('ς', 'σ');
+  return text.toLowerCase().toUpperCase().toLowerCase().replaceAll('ς', 'σ');
 }
 
 /** Two names with the same key are the same name. */
