@@ -50,7 +50,8 @@ export function createFormDraftWriter(database: Database, onWritten: () => void)
       status.setState({ hasWriteError: false });
       onWritten();
     } catch {
-      status.setState({ hasWriteError: true });
+      // A draft that was cancelled in the meantime no longer needs storing.
+      status.setState({ hasWriteError: pendingWrites.size > 0 });
     }
   }
 

@@ -1,8 +1,16 @@
 import { createSerialQueue } from '../serial-queue';
-import { applyMigrations } from './migrate';
+import { applyMigrations, checkSchemaVersion } from './migrate';
 import { MIGRATIONS } from './migrations';
 import type { SqlConnection, SqlExecutor } from './sql-connection';
 import { runTransaction } from './transaction';
+
+/** With `synchronous = FULL` a commit survives a power loss, whatever the SQLite build's default. */
+export const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+`;
 
 export type DatabaseTask<Result> = (sql: SqlExecutor) => Promise<Result>;
 
@@ -42,13 +50,14 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
 
 async function prepareConnection(connection: SqlConnection): Promise<SqlConnection> {
   try {
-    await connection.runScript(
-      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
-    );
+    // Comes first, because setting journal_mode writes to the file.
+    await checkSchemaVersion(connection, MIGRATIONS);
+    await connection.runScript(CONNECTION_PRAGMAS);
     await applyMigrations(connection, MIGRATIONS);
     return connection;
   } catch (error) {
-    await connection.close();
+    // `error` decides which error screen is shown, so a failure to close must not replace it.
+    await connection.close().catch(() => undefined);
     throw error;
   }
 }

@@ -78,12 +78,19 @@ export async function saveMorningAnswers(
   answers: Partial<MorningAnswers>,
   updatedAt: string,
 ): Promise<void> {
-  const references = await sql.getFirst<Pick<MorningAnswers, 'valueId' | 'goalId'>>(
-    `SELECT (SELECT id FROM journal_values WHERE id = ?) AS valueId,
-            (SELECT id FROM goals WHERE id = ?) AS goalId`,
-    [answers.valueId ?? null, answers.goalId ?? null],
-  );
-  await saveDayFields(sql, date, { ...answers, ...references }, updatedAt);
+  const changes = { ...answers };
+  changes.valueId &&= await findRecordId(sql, 'journal_values', changes.valueId);
+  changes.goalId &&= await findRecordId(sql, 'goals', changes.goalId);
+  await saveDayFields(sql, date, changes, updatedAt);
+}
+
+async function findRecordId(
+  sql: SqlExecutor,
+  table: 'journal_values' | 'goals',
+  id: string,
+): Promise<string | null> {
+  const row = await sql.getFirst<{ id: string }>(`SELECT id FROM ${table} WHERE id = ?`, [id]);
+  return row && row.id;
 }
 
 export function insertDayEntries(sql: SqlExecutor, entries: readonly DayEntry[]): Promise<void> {

@@ -10,16 +10,24 @@ export class NewerSchemaError extends Error {
   }
 }
 
+/** Returns `user_version`, or throws `NewerSchemaError` when it exceeds the number of `migrations`. */
+export async function checkSchemaVersion(
+  connection: SqlConnection,
+  migrations: readonly string[],
+): Promise<number> {
+  const versionRow = await connection.getFirst<{ user_version: number }>('PRAGMA user_version');
+  const schemaVersion = versionRow?.user_version ?? 0;
+  if (schemaVersion > migrations.length)
+    throw new NewerSchemaError(schemaVersion, migrations.length);
+  return schemaVersion;
+}
+
 /** Each migration commits together with its `user_version`, so an interrupted one runs again whole. */
 export async function applyMigrations(
   connection: SqlConnection,
   migrations: readonly string[],
 ): Promise<void> {
-  const versionRow = await connection.getFirst<{ user_version: number }>('PRAGMA user_version');
-  const schemaVersion = versionRow?.user_version ?? 0;
-  if (schemaVersion > migrations.length)
-    throw new NewerSchemaError(schemaVersion, migrations.length);
-
+  const schemaVersion = await checkSchemaVersion(connection, migrations);
   for (const [index, script] of migrations.entries()) {
     if (index < schemaVersion) continue;
     await runTransaction(connection, async () => {
