@@ -1,8 +1,12 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 
 import { MessageScreen } from '../../shared/components/message-screen';
+import { useProfile } from '../queries/profile-queries';
 
 export function NotFoundScreen() {
+  const profile = useProfile();
+  // Today is not a route until onboarding has created the profile.
+  if (profile === null) return <Redirect href="/onboarding" />;
   return (
     <MessageScreen
       icon="notFound"

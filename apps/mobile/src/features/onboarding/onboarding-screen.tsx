@@ -3,14 +3,17 @@ import { useState } from 'react';
 import { INTRO_CARDS } from './intro-cards';
 import { IntroPage } from './intro-page';
 import { ProfileSetupPage } from './profile-setup-page';
+import { useProfileSetupForm } from './use-profile-setup-form';
 import { useAndroidBack } from '../../application/use-android-back';
 
 export function OnboardingScreen() {
   const [pageIndex, setPageIndex] = useState(0);
+  // Held here, so that going back to a card keeps what was entered.
+  const setupForm = useProfileSetupForm();
   const card = INTRO_CARDS[pageIndex];
   useAndroidBack(pageIndex > 0, () => setPageIndex(pageIndex - 1));
 
-  if (!card) return <ProfileSetupPage />;
+  if (!card) return <ProfileSetupPage form={setupForm} />;
   return (
     <IntroPage
       card={card}

@@ -1,12 +1,7 @@
+import type { useProfileSetupForm } from './use-profile-setup-form';
 import { LifespanFormFields } from '../../application/components/lifespan-form-fields';
-import { useCurrentTime } from '../../application/current-time';
-import { useDatabaseMutation } from '../../application/queries/use-database-mutation';
 import { FREE_HISTORY_DAY_COUNT } from '../../domain/access';
-import { parseLifespanYears, validateLifespan, type LifespanFields } from '../../domain/lifespan';
-import { createDefaultProfile, DEFAULT_LIFESPAN_YEARS, type Profile } from '../../domain/profile';
-import { sanitizeOptionalText, TEXT_LIMITS, validateText } from '../../domain/text';
-import { saveProfile } from '../../infrastructure/database/profile-repository';
-import { createRecordId } from '../../infrastructure/record-id';
+import { TEXT_LIMITS } from '../../domain/text';
 import { ButtonRow } from '../../shared/components/button-row';
 import { Footnote } from '../../shared/components/footnote';
 import { SaveErrorNotice } from '../../shared/components/save-error-notice';
@@ -14,47 +9,16 @@ import { Screen } from '../../shared/components/screen';
 import { ScreenTitle } from '../../shared/components/screen-title';
 import { Text } from '../../shared/components/text';
 import { TextField } from '../../shared/components/text-field';
-import { useValidatedFields } from '../../shared/hooks/use-validated-fields';
 
-interface SetupFields extends LifespanFields {
-  name: string;
-}
-
-const INITIAL_FIELDS: SetupFields = {
-  name: '',
-  birthDate: null,
-  lifespanText: String(DEFAULT_LIFESPAN_YEARS),
-};
-
-/** Creating the profile ends onboarding: the root navigator then shows Today. */
-export function ProfileSetupPage() {
-  const { today } = useCurrentTime();
-  const createProfile = useDatabaseMutation<Partial<Profile>>({
-    tables: ['profile'],
-    write: (sql, details, now) =>
-      saveProfile(sql, { ...createDefaultProfile(createRecordId(), now), ...details }),
-  });
-  const { fields, errors, setFields, submitFields } = useValidatedFields({
-    initialFields: INITIAL_FIELDS,
-    validate: (setup) => ({
-      name: validateText(setup.name, { limit: TEXT_LIMITS.name }),
-      ...validateLifespan(setup, today),
-    }),
-    onSubmit: ({ name, birthDate, lifespanText }) =>
-      createProfile.mutate({
-        name: sanitizeOptionalText(name),
-        birthDate,
-        lifespanYears: parseLifespanYears(lifespanText),
-      }),
-  });
-
+export function ProfileSetupPage({ form }: { form: ReturnType<typeof useProfileSetupForm> }) {
+  const { fields, errors, setFields, submitFields, skipSetup, hasSaveError } = form;
   return (
     <Screen
       footer={
         <>
-          {createProfile.hasError && <SaveErrorNotice />}
+          {hasSaveError && <SaveErrorNotice />}
           <ButtonRow
-            secondary={{ label: 'Skip', onPress: () => createProfile.mutate({}) }}
+            secondary={{ label: 'Skip', onPress: skipSetup }}
             primary={{ label: 'Start my journal', onPress: submitFields }}
           />
         </>

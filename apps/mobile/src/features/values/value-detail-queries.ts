@@ -36,7 +36,7 @@ export function useSaveValue() {
 
 export function useDeleteValue() {
   return useDatabaseMutation<string>({
-    tables: ['journal_values', 'days', 'goals'],
+    tables: ['journal_values', 'days', 'goals', 'form_drafts'],
     write: deleteValue,
   });
 }

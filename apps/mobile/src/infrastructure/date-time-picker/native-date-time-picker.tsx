@@ -1,5 +1,6 @@
 import CommunityDateTimePicker from '@react-native-community/datetimepicker';
 import { getCalendars } from 'expo-localization';
+import { useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import type { DateTimePickerProps } from './date-time-picker';
@@ -27,11 +28,20 @@ export function NativeDateTimePicker({
 }: DateTimePickerProps) {
   const { toInstant, fromInstant } = CONVERTERS[mode];
 
-  function handleValueChange(_event: unknown, instant: Date) {
-    // Android reopens its dialog if the picker is still mounted when the value changes.
-    if (Platform.OS === 'android') onClose();
-    onChange(fromInstant(instant));
-  }
+  // Android resets its open dialog to `value` when a handler's identity changes, so both are stable.
+  const callbacks = useRef({ onChange, onClose });
+  useEffect(() => {
+    callbacks.current = { onChange, onClose };
+  });
+  const handleDismiss = useCallback(() => callbacks.current.onClose(), []);
+  const handleValueChange = useCallback(
+    (_event: unknown, instant: Date) => {
+      // Android reopens its dialog if the picker is still mounted when the value changes.
+      if (Platform.OS === 'android') callbacks.current.onClose();
+      callbacks.current.onChange(fromInstant(instant));
+    },
+    [fromInstant],
+  );
 
   return (
     <CommunityDateTimePicker
@@ -44,7 +54,7 @@ export function NativeDateTimePicker({
       minimumDate={minimumDate ? toInstant(minimumDate) : undefined}
       maximumDate={maximumDate ? toInstant(maximumDate) : undefined}
       onValueChange={handleValueChange}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
     />
   );
 }
