@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 import { readLaunchParameters } from './browser/launch-parameters';
 import { DevMenu } from './dev-menu';
 import { devServices } from './dev-services';
-import { devSettings } from './dev-settings';
-import { seedDatabase } from './seed-data/seed-database';
+import { devSettings, type DevSettings } from './dev-settings';
+import { seedDatabase, type SeedName } from './seed-data/seed-database';
 import { AppRoot } from '../src/application/app-root';
 import { saveEntitlement } from '../src/infrastructure/database/entitlement-repository';
 import { findProfile } from '../src/infrastructure/database/profile-repository';
@@ -29,26 +29,34 @@ async function applyLaunchParameters() {
 
 /** The app on stand-in services. It relaunches after the dev panel replaces the journal. */
 export function DevApp() {
-  const [launchCount, setLaunchCount] = useState(0);
+  const [seedRequest, setSeedRequest] = useState<DevSettings['seedRequest']>(null);
 
-  useEffect(() => {
-    function launchAfter(preparation: Promise<void>) {
-      void preparation.catch(console.warn).then(() => setLaunchCount((count) => count + 1));
-    }
+  useEffect(
+    () =>
+      devSettings.subscribe((settings, previousSettings) => {
+        if (settings.seedRequest?.requestedAt !== previousSettings.seedRequest?.requestedAt)
+          setSeedRequest(settings.seedRequest);
+      }),
+    [],
+  );
 
-    launchAfter(applyLaunchParameters());
-    return devSettings.subscribe(({ seedRequest }, previousSettings) => {
-      if (seedRequest && seedRequest.requestedAt !== previousSettings.seedRequest?.requestedAt) {
-        launchAfter(seedDatabase(devServices, seedRequest.name));
-      }
-    });
-  }, []);
-
-  if (launchCount === 0) return null;
+  // A new key unmounts the app before the seed is written, so no old draft reaches the new journal.
   return (
     <>
-      <AppRoot key={launchCount} services={devServices} />
+      <AppLaunch key={seedRequest?.requestedAt} seedName={seedRequest?.name} />
       {Platform.OS !== 'web' && <DevMenu />}
     </>
   );
+}
+
+/** Renders the app after applying `seedName`, or the launch parameters when there is none. */
+function AppLaunch({ seedName }: { seedName?: SeedName }) {
+  const [isPrepared, setIsPrepared] = useState(false);
+
+  useEffect(() => {
+    const preparation = seedName ? seedDatabase(devServices, seedName) : applyLaunchParameters();
+    void preparation.catch(console.warn).then(() => setIsPrepared(true));
+  }, [seedName]);
+
+  return isPrepared && <AppRoot services={devServices} />;
 }

@@ -1,3 +1,4 @@
+import { buildLongSeedDay } from './long-seed-day';
 import { buildSeedJournal } from './seed-journal';
 import type { Services } from '../../src/application/services';
 import { getLocalTime } from '../../src/domain/local-time';
@@ -18,8 +19,9 @@ export function seedDatabase({ database, clock }: Services, name: SeedName): Pro
   const now = clock.getNow();
   const today = getLocalTime(now, clock.getTimeZone()).date;
   return database.write(async (sql) => {
-    if (name === 'sample' || name === 'large')
-      return replaceJournal(sql, buildSeedJournal(today, DAY_COUNTS[name]));
+    if (name === 'sample') return replaceJournal(sql, buildSeedJournal(today, DAY_COUNTS.sample));
+    if (name === 'large')
+      return replaceJournal(sql, buildSeedJournal(today, DAY_COUNTS.large, buildLongSeedDay));
     await deleteJournal(sql);
     if (name === 'empty')
       await saveProfile(sql, createDefaultProfile('seed-profile', now.toISOString()));

@@ -1,3 +1,4 @@
+import awardTemplates from './award-templates.json';
 import { getCyclicItem } from './cyclic-item';
 import weekdayTemplates from './weekday-templates.json';
 import weekendTemplates from './weekend-templates.json';
@@ -53,14 +54,22 @@ const SWITCH_NOTES = [
   'Slept badly and took on easier jobs instead.',
 ];
 
+/** The weeks in which every fourth day served the value that is now archived. */
+const AWARD_AGES_IN_DAYS = { min: 230, max: 290, interval: 4 };
+
+function selectTemplates(date: LocalDate, ageInDays: number) {
+  const { min, max, interval } = AWARD_AGES_IN_DAYS;
+  if (ageInDays >= min && ageInDays <= max && ageInDays % interval === 0) return awardTemplates;
+  return getWeekdayIndex(date) < 5 ? weekdayTemplates : weekendTemplates;
+}
+
 /** Returns null for a day without an entry. */
 export function buildSeedDay(date: LocalDate, ageInDays: number): DayEntry | null {
   const scenario = getCyclicItem(SCENARIOS, ageInDays);
   if (!scenario) return null;
 
-  const templates = getWeekdayIndex(date) < 5 ? weekdayTemplates : weekendTemplates;
   const { workDone, result, partialResult, avoided, ...morning } = getCyclicItem(
-    templates,
+    selectTemplates(date, ageInDays),
     ageInDays,
   );
   const entry = {

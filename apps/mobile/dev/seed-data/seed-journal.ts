@@ -26,11 +26,15 @@ const ANSWERS = [
 ];
 
 /** An architect's journal over the `dayCount` days before `today`. Equal arguments give equal journals. */
-export function buildSeedJournal(today: LocalDate, dayCount: number): Journal {
+export function buildSeedJournal(
+  today: LocalDate,
+  dayCount: number,
+  buildDay = buildSeedDay,
+): Journal {
   const start = addDays(today, -dayCount);
   const createdAt = `${start}T07:00:00.000Z`;
   const days = listDates({ start, end: addDays(today, -1) }).flatMap(
-    (date, index) => buildSeedDay(date, dayCount - index) ?? [],
+    (date, index) => buildDay(date, dayCount - index) ?? [],
   );
 
   return {
