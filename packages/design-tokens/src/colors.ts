@@ -29,6 +29,8 @@ export const lightColors = {
   danger: '#A03E2E',
   dangerMuted: '#F6E3DD',
   backdrop: 'rgba(14, 19, 28, 0.55)',
+  snackbar: '#1B2230',
+  shadow: 'rgba(14, 19, 28, 0.28)',
   ...heroColors,
 };
 
@@ -53,6 +55,8 @@ export const darkColors: Colors = {
   danger: '#EB9384',
   dangerMuted: '#38221F',
   backdrop: 'rgba(4, 6, 10, 0.66)',
+  snackbar: '#2F3B50',
+  shadow: 'rgba(4, 6, 10, 0.6)',
   ...heroColors,
 };
 

@@ -1,3 +1,4 @@
+import { GoalField } from './goal-field';
 import { IfThenFields } from './if-then-fields';
 import { SuggestionList } from './suggestion-list';
 import { CheckInHeader } from '../../application/components/check-in-header';
@@ -11,6 +12,7 @@ import { useFormField } from '../../application/forms/use-form-field';
 import { useFormSubmit } from '../../application/forms/use-form-submit';
 import { closeScreen } from '../../application/navigation';
 import type { DayEntry } from '../../domain/day-entry';
+import type { Goal } from '../../domain/goal';
 import type { LocalDate } from '../../domain/local-date';
 import { toMorningChanges, type MorningFields } from '../../domain/morning';
 import type { MorningSuggestion } from '../../domain/morning-suggestions';
@@ -25,10 +27,11 @@ interface MorningFormProps {
   entry: DayEntry | null;
   form: FormDraft<MorningFields>;
   values: ValueWithUsage[];
+  goals: Goal[];
   suggestions: MorningSuggestion[];
 }
 
-export function MorningForm({ date, entry, form, values, suggestions }: MorningFormProps) {
+export function MorningForm({ date, entry, form, values, goals, suggestions }: MorningFormProps) {
   const isToday = useCurrentTime().today === date;
   const question = isToday ? 'What will you finish today?' : 'What did you set out to finish?';
   const { submitForm, hasSaveError } = useFormSubmit(form, {
@@ -62,6 +65,7 @@ export function MorningForm({ date, entry, form, values, suggestions }: MorningF
       />
       <SuggestionList form={form} suggestions={suggestions} isToday={isToday} />
       <ValueField form={form} values={values} />
+      <GoalField form={form} goals={goals} />
       <FormTextField
         form={form}
         name="obstacle"

@@ -3,6 +3,7 @@ import { useMorningSuggestions } from './use-morning-suggestions';
 import { CheckInRoute } from '../../application/components/check-in-route';
 import { useFormDraft } from '../../application/forms/use-form-draft';
 import { useDayEntry } from '../../application/queries/day-queries';
+import { useGoals } from '../../application/queries/goal-queries';
 import { useValues } from '../../application/queries/value-queries';
 import type { LocalDate } from '../../domain/local-date';
 import { toMorningFields, validateMorning } from '../../domain/morning';
@@ -15,6 +16,7 @@ export function MorningScreen() {
 function MorningCheckIn({ date }: { date: LocalDate }) {
   const entry = useDayEntry(date);
   const values = useValues();
+  const goals = useGoals();
   const suggestions = useMorningSuggestions(date);
   const form = useFormDraft(
     { kind: 'morning', date },
@@ -24,8 +26,15 @@ function MorningCheckIn({ date }: { date: LocalDate }) {
     },
   );
 
-  if (entry === undefined || !form || !values || !suggestions) return <Screen />;
+  if (entry === undefined || !form || !values || !goals || !suggestions) return <Screen />;
   return (
-    <MorningForm date={date} entry={entry} form={form} values={values} suggestions={suggestions} />
+    <MorningForm
+      date={date}
+      entry={entry}
+      form={form}
+      values={values}
+      goals={goals}
+      suggestions={suggestions}
+    />
   );
 }

@@ -1,26 +1,44 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ActionsSection } from './actions-section';
 import { EveningCard, MiddayCard } from './check-in-cards';
+import { GoalsCard } from './goals-card';
 import { LinkCardRow } from './link-card';
 import { MorningCard } from './morning-card';
 import { PendingReviewRow } from './pending-review-row';
 import { UnfinishedEveningLink } from './unfinished-evening-link';
 import { useCheckInDays } from './use-check-in-days';
 import { ValuesCard } from './values-card';
+import { ActionControlsProvider } from '../../application/actions/action-controls-provider';
+import { useCurrentTime } from '../../application/current-time';
+import { useActions } from '../../application/queries/action-queries';
+import { useGoals } from '../../application/queries/goal-queries';
 import { usePendingWeeklyReview } from '../../application/queries/review-queries';
 import { useValues } from '../../application/queries/value-queries';
+import { getRecentActionRange } from '../../domain/goal';
 import { Screen } from '../../shared/components/screen';
 import { ScreenTitle } from '../../shared/components/screen-title';
 import { formatDate } from '../../shared/format/date-format';
 
 export function TodayScreen() {
+  return (
+    <ActionControlsProvider isAboveTabBar>
+      <TodayContent />
+    </ActionControlsProvider>
+  );
+}
+
+function TodayContent() {
+  const { today } = useCurrentTime();
   const checkInDays = useCheckInDays();
   const values = useValues();
+  const goals = useGoals();
+  const recentActions = useActions(getRecentActionRange(today));
   const pendingWeek = usePendingWeeklyReview();
-  if (!checkInDays || !values || pendingWeek === undefined) return <Screen />;
+  if (!checkInDays || !values || !goals || !recentActions || pendingWeek === undefined)
+    return <Screen />;
 
   const { currentDay, previousDay, eveningDay } = checkInDays;
-  const today = currentDay.date;
   return (
     <Screen>
       <ScreenTitle overline={formatDate(today, 'weekday')} title={formatDate(today, 'dayMonth')} />
@@ -32,9 +50,11 @@ export function TodayScreen() {
         </LinkCardRow>
         {eveningDay !== previousDay && <UnfinishedEveningLink day={previousDay} />}
       </View>
+      <ActionsSection recentActions={recentActions} goals={goals} />
       {pendingWeek && <PendingReviewRow week={pendingWeek} />}
       <LinkCardRow>
         <ValuesCard values={values} />
+        <GoalsCard goals={goals} />
       </LinkCardRow>
     </Screen>
   );

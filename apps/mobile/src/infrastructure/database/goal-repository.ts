@@ -1,6 +1,12 @@
-import { insertRows } from './row-writer';
+import { DAY_COLUMNS, toDayEntry, type DayRow } from './day-row';
+import { clearFormDraftReference } from './form-draft-repository';
+import { queryCount } from './query-count';
+import { insertRows, upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
-import type { Goal, GoalStatus } from '../../domain/goal';
+import type { DayEntry } from '../../domain/day-entry';
+import { findActiveGoalByTitle, type Goal, type GoalStatus } from '../../domain/goal';
+import { MAX_DATE, type LocalDate } from '../../domain/local-date';
+import { createRecordId } from '../record-id';
 
 type GoalRow = {
   id: string;
@@ -9,6 +15,16 @@ type GoalRow = {
   status: GoalStatus;
   created_at: string;
 };
+
+function toGoal(row: GoalRow): Goal {
+  return {
+    id: row.id,
+    title: row.title,
+    valueId: row.value_id,
+    status: row.status,
+    createdAt: row.created_at,
+  };
+}
 
 function toGoalRow(goal: Goal): GoalRow {
   return {
@@ -20,6 +36,52 @@ function toGoalRow(goal: Goal): GoalRow {
   };
 }
 
+/** Returns goals of every status, oldest first. */
+export async function listGoals(sql: SqlExecutor): Promise<Goal[]> {
+  const rows = await sql.getAll<GoalRow>('SELECT * FROM goals ORDER BY created_at, rowid');
+  return rows.map(toGoal);
+}
+
 export function insertGoals(sql: SqlExecutor, goals: readonly Goal[]): Promise<void> {
   return insertRows(sql, 'goals', goals.map(toGoalRow));
+}
+
+export function saveGoal(sql: SqlExecutor, goal: Goal): Promise<void> {
+  return upsertRow(sql, 'goals', ['id'], toGoalRow(goal));
+}
+
+/** Returns the id of the active goal with `title`, which is created if there is none. */
+export async function findOrCreateGoal(
+  sql: SqlExecutor,
+  title: string,
+  createdAt: string,
+): Promise<string> {
+  const existingGoal = findActiveGoalByTitle(await listGoals(sql), title);
+  if (existingGoal) return existingGoal.id;
+  const id = createRecordId();
+  await saveGoal(sql, { id, title, valueId: null, status: 'active', createdAt });
+  return id;
+}
+
+/** Foreign keys delete the goal's actions and clear the reference on days. */
+export async function deleteGoal(sql: SqlExecutor, goalId: string): Promise<void> {
+  await sql.run('DELETE FROM goals WHERE id = ?', [goalId]);
+  await clearFormDraftReference(sql, 'goalId', goalId);
+}
+
+export function countDaysByGoal(sql: SqlExecutor, goalId: string): Promise<number> {
+  return queryCount(sql, 'SELECT count(*) AS count FROM days WHERE goal_id = ?', [goalId]);
+}
+
+/** Returns one page, newest first. */
+export async function listDayEntriesByGoal(
+  sql: SqlExecutor,
+  goalId: string,
+  { before = MAX_DATE, limit }: { before?: LocalDate; limit: number },
+): Promise<DayEntry[]> {
+  const rows = await sql.getAll<DayRow>(
+    `SELECT ${DAY_COLUMNS} FROM days WHERE goal_id = ? AND date < ? ORDER BY date DESC LIMIT ?`,
+    [goalId, before, limit],
+  );
+  return rows.map(toDayEntry);
 }

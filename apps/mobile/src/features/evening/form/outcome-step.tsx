@@ -17,6 +17,7 @@ import { TrailingButtonRow } from '../../../shared/components/trailing-button-ro
 import { getMiddayLabel } from '../../../shared/format/answer-labels';
 import { joinLabels } from '../../../shared/format/label-format';
 import type { EveningDay } from '../evening-day';
+import { ActionChips } from './action-chips';
 
 const DONE_CHOICES: Choice<DoneAnswer>[] = [
   { value: 'yes', label: 'Yes', dayStatus: 'done' },
@@ -44,6 +45,7 @@ export function OutcomeStep({ form, day }: OutcomeStepProps) {
         placeholder="Where did the hours go?"
         limit={TEXT_LIMITS.body}
       />
+      <ActionChips form={form} actions={day.completedActions} />
       <FormTextField
         form={form}
         name="result"

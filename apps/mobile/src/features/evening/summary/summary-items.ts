@@ -12,7 +12,7 @@ import type { EveningDay } from '../evening-day';
 /** The whole day, with each evening answer as the label of the morning's words that it judges. */
 export function listSummaryItems(
   entry: DayEntry,
-  { valueName, customAnswers }: EveningDay,
+  { valueName, goalTitle, customAnswers }: EveningDay,
 ): TimelineItem[] {
   const dayStatus = getEntryStatus(entry);
   const { middayStatus, obstacleAppeared, ifThen } = entry;
@@ -25,6 +25,7 @@ export function listSummaryItems(
       text: entry.outcome || 'No outcome set',
       dayStatus,
     },
+    ...buildItem('Goal', goalTitle),
     ...buildItem('At midday', entry.middayNote, middayStatus && getMiddayLabel(middayStatus)),
     ...buildItem('Work', entry.workDone),
     ...buildItem('Result', entry.result),

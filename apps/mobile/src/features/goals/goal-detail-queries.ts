@@ -1,0 +1,63 @@
+import { useDatabaseMutation } from '../../application/queries/use-database-mutation';
+import {
+  useDatabaseQuery,
+  usePagedDatabaseQuery,
+} from '../../application/queries/use-database-query';
+import type { DayEntry } from '../../domain/day-entry';
+import type { StoredAction } from '../../domain/goal';
+import {
+  countActionsByGoal,
+  listActionsByGoal,
+} from '../../infrastructure/database/action-repository';
+import {
+  countDaysByGoal,
+  deleteGoal,
+  listDayEntriesByGoal,
+} from '../../infrastructure/database/goal-repository';
+
+/** The three lists of a goal's detail: its days, and its actions by `done`. */
+export type GoalSection = 'days' | 'completed' | 'unfinished';
+
+export type GoalRecordCounts = Record<GoalSection, number>;
+
+export function useGoalRecordCounts(goalId: string) {
+  return useDatabaseQuery<GoalRecordCounts>({
+    key: ['goalRecordCounts', goalId],
+    tables: ['days', 'actions'],
+    read: async (sql) => ({
+      days: await countDaysByGoal(sql, goalId),
+      completed: await countActionsByGoal(sql, { goalId, done: true }),
+      unfinished: await countActionsByGoal(sql, { goalId, done: false }),
+    }),
+  });
+}
+
+/** Reads the first page of every section, so that switching between them has no loading state. */
+export function useGoalRecords(goalId: string) {
+  return {
+    days: usePagedDatabaseQuery<DayEntry>({
+      key: ['goalDays', goalId],
+      tables: ['days'],
+      readPage: (sql, lastDay, limit) =>
+        listDayEntriesByGoal(sql, goalId, { before: lastDay?.date, limit }),
+    }),
+    completed: useGoalActions(goalId, true),
+    unfinished: useGoalActions(goalId, false),
+  };
+}
+
+function useGoalActions(goalId: string, done: boolean) {
+  return usePagedDatabaseQuery<StoredAction>({
+    key: ['goalActions', goalId, done],
+    tables: ['actions'],
+    readPage: (sql, lastAction, limit) =>
+      listActionsByGoal(sql, { goalId, done }, { lastAction, limit }),
+  });
+}
+
+export function useDeleteGoal() {
+  return useDatabaseMutation<string>({
+    tables: ['goals', 'actions', 'days', 'form_drafts'],
+    write: deleteGoal,
+  });
+}
