@@ -7,7 +7,7 @@ const DAYS_PER_YEAR = 365.2425;
 /** 1% of `DAYS_PER_YEAR`. It is an integer, so every percentage point is an exact instant. */
 const PERCENT_OF_YEAR_MS = 315_569_520;
 
-export const MAX_LIVED_PERCENT = 100;
+const MAX_LIVED_PERCENT = 100;
 const STAGE_COUNT = 4;
 
 export interface Horizon {

@@ -1,0 +1,1 @@
+export { HorizonScreen as default } from '../../../src/features/horizon/horizon-screen';
