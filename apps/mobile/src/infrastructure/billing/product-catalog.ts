@@ -1,4 +1,4 @@
-import type { Plan } from '../../domain/entitlement';
+import { isSubscriptionPlan, type Plan, type SubscriptionPlan } from '../../domain/entitlement';
 
 /** The same in both stores. No id may contain a dot, which separates the parts of a purchase proof. */
 export const PRODUCT_IDS: Record<Plan, string> = {
@@ -12,8 +12,15 @@ export const PLANS: readonly Plan[] = ['year', 'month', 'lifetime'];
 
 const PLANS_BY_PRECEDENCE: readonly Plan[] = ['lifetime', 'year', 'month'];
 
-export function findPlan(productId: string | null | undefined): Plan | undefined {
+function findPlan(productId: string | null | undefined): Plan | undefined {
   return PLANS.find((plan) => PRODUCT_IDS[plan] === productId);
+}
+
+export function findSubscriptionPlan(
+  productId: string | null | undefined,
+): SubscriptionPlan | null {
+  const plan = findPlan(productId);
+  return isSubscriptionPlan(plan) ? plan : null;
 }
 
 export function getPlan(productId: string): Plan {
