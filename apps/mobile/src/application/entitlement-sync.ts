@@ -12,6 +12,7 @@ type CacheEntitlement = (reply: StoreEntitlement | Promise<StoreEntitlement>) =>
 // Shared by every caller, because the replies to their requests can arrive in any order.
 let lastSequenceNumber = 0;
 let cachedSequenceNumber = 0;
+let lastCacheUpdate: Promise<unknown> = Promise.resolve();
 
 /**
  * Returns a function that makes a successful store reply the cached entitlement. A reply is dropped
@@ -25,12 +26,16 @@ export function useCacheEntitlement(): CacheEntitlement {
       lastSequenceNumber += 1;
       const sequenceNumber = lastSequenceNumber;
       const entitlement = { ...(await reply), checkedAt: clock.getNow().toISOString() };
-      if (sequenceNumber < cachedSequenceNumber) return;
-      cachedSequenceNumber = sequenceNumber;
-
-      // A purchase takes effect even when it cannot be stored; the next refresh writes it again.
-      await database.write((sql) => saveEntitlement(sql, entitlement)).catch(() => undefined);
-      queryClient.setQueryData(ENTITLEMENT_QUERY_KEY, entitlement);
+      if (sequenceNumber > cachedSequenceNumber) {
+        cachedSequenceNumber = sequenceNumber;
+        lastCacheUpdate = database
+          .write((sql) => saveEntitlement(sql, entitlement))
+          // A purchase takes effect even when it cannot be stored; the next refresh writes it again.
+          .catch(() => undefined)
+          .then(() => queryClient.setQueryData(ENTITLEMENT_QUERY_KEY, entitlement));
+      }
+      // A dropped reply also waits, so that no caller continues on the old entitlement.
+      await lastCacheUpdate;
     },
     [database, clock, queryClient],
   );

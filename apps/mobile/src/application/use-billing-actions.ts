@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useCacheEntitlement, useRefreshEntitlement } from './entitlement-sync';
 import { useServices } from './services';
+import type { Product } from '../infrastructure/billing/billing';
 
 /** The running action, or the result of the last one. A cancelled purchase returns to `idle`. */
 export type BillingStatus =
@@ -26,7 +27,7 @@ const RUNNING_STATUSES: readonly BillingStatus[] = ['purchasing', 'restoring', '
 export interface BillingActions {
   status: BillingStatus;
   isRunning: boolean;
-  purchaseProduct: (productId: string) => void;
+  purchaseProduct: (product: Product) => void;
   restorePurchases: () => void;
   manageSubscription: () => void;
 }
@@ -51,15 +52,19 @@ export function useBillingActions(): BillingActions {
     isRunningRef.current = false;
   }
 
-  async function purchaseProduct(productId: string): Promise<BillingStatus> {
-    const result = await billing.purchase(productId);
+  async function purchaseProduct({ id, plan }: Product): Promise<BillingStatus> {
+    const result = await billing.purchase(id);
     if (result === 'cancelled') return 'idle';
     if (result === 'pending') return 'purchasePending';
 
     // The user has paid by now, so a failed refresh must not be reported as a failed purchase.
-    const isActive = (await refreshEntitlement())?.active;
-    if (result === 'alreadyOwned') return isActive ? 'alreadyOwned' : 'alreadyOwnedInactive';
-    return isActive ? 'purchased' : 'purchaseUnconfirmed';
+    const entitlement = await refreshEntitlement();
+    if (result === 'alreadyOwned') {
+      return entitlement?.active ? 'alreadyOwned' : 'alreadyOwnedInactive';
+    }
+    // After a change between subscriptions, `product` can stay the same until the next renewal.
+    const isConfirmed = plan === 'lifetime' ? entitlement?.product === plan : entitlement?.active;
+    return isConfirmed ? 'purchased' : 'purchaseUnconfirmed';
   }
 
   async function restorePurchases(): Promise<BillingStatus> {
@@ -78,8 +83,8 @@ export function useBillingActions(): BillingActions {
   return {
     status,
     isRunning: RUNNING_STATUSES.includes(status),
-    purchaseProduct: (productId) =>
-      void runAction(() => purchaseProduct(productId), 'purchasing', 'purchaseFailed'),
+    purchaseProduct: (product) =>
+      void runAction(() => purchaseProduct(product), 'purchasing', 'purchaseFailed'),
     restorePurchases: () => void runAction(restorePurchases, 'restoring', 'restoreFailed'),
     manageSubscription: () => void runAction(manageSubscription, 'managing', 'manageFailed'),
   };

@@ -17,7 +17,7 @@ const NOTICES: Record<ReportedStatus, ComponentProps<typeof Notice>> = {
     icon: 'clock',
     message: 'The store took your purchase but has not confirmed it. Tap Restore to check again.',
   },
-  purchaseFailed: { variant: 'error', message: "Couldn't complete the purchase — try again" },
+  purchaseFailed: { variant: 'error', message: 'Purchase failed — try again' },
   alreadyOwned: { icon: 'check', message: 'You already own Plus. You were not charged again.' },
   alreadyOwnedInactive: {
     message: 'Your store account already has a plan. Tap Restore, or check the plan in the store.',

@@ -27,6 +27,9 @@ export function PaywallScreen() {
   const ownedPlan = getOwnedPlan(entitlement);
   const hasRenewalWarning = getRenewalWarning(entitlement) !== null;
   const canPurchase = ownedPlan !== 'lifetime' && actions.status !== 'alreadyOwned';
+  // An approved lifetime purchase can leave the paywall open, to show the renewal warning.
+  const isApproved = actions.status === 'purchasePending' && ownedPlan === 'lifetime';
+  const status = isApproved ? 'purchased' : actions.status;
 
   return (
     <SkylineScreen
@@ -36,7 +39,7 @@ export function PaywallScreen() {
       }}
       bannerContent={<PaywallBanner onRestore={actions.restorePurchases} />}
       // In the footer, a result is visible from both Restore at the top and the button at the bottom.
-      footer={actions.status !== 'idle' && <BillingStatusNotice status={actions.status} />}
+      footer={status !== 'idle' && <BillingStatusNotice status={status} />}
     >
       {ownedPlan === 'lifetime' && (
         <Text role="heading" variant="title">

@@ -64,7 +64,7 @@ function PurchaseButton({ product, isSubscriber, actions }: PurchaseButtonProps)
       <Button
         label={buttonLabel}
         disabled={actions.isRunning}
-        onPress={() => actions.purchaseProduct(product.id)}
+        onPress={() => actions.purchaseProduct(product)}
       />
       <Text variant="caption" color="textTertiary" style={styles.terms}>
         {isSubscriber ? terms : `${terms} The rest of Firsthand stays free.`}
