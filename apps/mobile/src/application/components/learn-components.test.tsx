@@ -24,7 +24,7 @@ async function renderComponent(Component, { initialUrl = '/', conceptsRead = {} 
   const database = await createSeededDatabase({ profile: { conceptsRead } });
   const services = { ...createTestServices(), database };
   const queryClient = createQueryClient();
-  const wrapper = ({ children }) => (
+  const Providers = ({ children }) => (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <CurrentTimeProvider>{children}</CurrentTimeProvider>
@@ -32,7 +32,7 @@ async function renderComponent(Component, { initialUrl = '/', conceptsRead = {} 
     </ServicesContext>
   );
   const routes = { index: Component, 'concept/[id]': () => null, 'collection/[id]': () => null };
-  const router = renderRouter(routes, { initialUrl, wrapper });
+  const router = renderRouter(routes, { initialUrl, wrapper: Providers });
   await flushUpdates();
   return router;
 }

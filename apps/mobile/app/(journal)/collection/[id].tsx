@@ -1,0 +1,1 @@
+export { CollectionScreen as default } from '../../../src/features/learn/collections/collection-screen';

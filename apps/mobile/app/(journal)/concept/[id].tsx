@@ -1,0 +1,1 @@
+export { ConceptScreen as default } from '../../../src/features/learn/concepts/concept-screen';

@@ -1,0 +1,1 @@
+export { FrameworkScreen as default } from '../../src/features/learn/comparisons/framework-screen';

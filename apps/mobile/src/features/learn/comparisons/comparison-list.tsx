@@ -1,0 +1,30 @@
+import { FrameworkLink } from './framework-link';
+import { getComparisonPath } from '../../../application/learn-paths';
+import { useAccess } from '../../../application/queries/entitlement-queries';
+import { useOpenPaidRoute } from '../../../application/use-open-paid-route';
+import { listComparisons } from '../../../infrastructure/content/content-library';
+import { Badge } from '../../../shared/components/badge';
+import { ListCard } from '../../../shared/components/list-card';
+import { ListRow } from '../../../shared/components/list-row';
+
+export function ComparisonList() {
+  const { isEntitled } = useAccess();
+  const openPaidRoute = useOpenPaidRoute();
+  return (
+    <>
+      <FrameworkLink />
+      <ListCard>
+        {listComparisons().map(({ id, title, summary }) => (
+          <ListRow
+            key={id}
+            title={title}
+            titleVariant="heading"
+            subtitle={summary}
+            trailing={isEntitled ? undefined : <Badge icon="lock" label="Plus" />}
+            onPress={() => openPaidRoute(getComparisonPath(id))}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
