@@ -47,6 +47,13 @@ export async function listCustomAnswers(
   return rows.map(toCustomAnswer);
 }
 
+export async function listAllCustomAnswers(sql: SqlExecutor): Promise<CustomAnswer[]> {
+  const rows = await sql.getAll<CustomAnswerRow>(
+    `SELECT ${CUSTOM_ANSWER_COLUMNS} FROM custom_answers ORDER BY rowid`,
+  );
+  return rows.map(toCustomAnswer);
+}
+
 export function insertCustomAnswers(
   sql: SqlExecutor,
   answers: readonly CustomAnswer[],

@@ -12,6 +12,8 @@ export const CONNECTION_PRAGMAS = `
   PRAGMA secure_delete = ON;
 `;
 
+const CHECKPOINT_PRAGMA = 'PRAGMA wal_checkpoint(TRUNCATE)';
+
 export type DatabaseTask<Result> = (sql: SqlExecutor) => Promise<Result>;
 
 /** One connection behind one serial queue. It opens and migrates on first use. */
@@ -21,6 +23,8 @@ export interface Database {
   write<Result>(task: DatabaseTask<Result>): Promise<Result>;
   /** Moves the WAL into the main file, so that a backup of that file alone is complete. */
   checkpoint(): Promise<void>;
+  /** Rebuilds the file and empties the WAL, so that neither holds the bytes of a deleted row. */
+  vacuum(): Promise<void>;
 }
 
 export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
@@ -43,8 +47,8 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
         const attemptWrite = () => runTransaction(connection, () => task(connection));
         return attemptWrite().catch(attemptWrite);
       }),
-    checkpoint: () =>
-      runQueued((connection) => connection.runScript('PRAGMA wal_checkpoint(TRUNCATE)')),
+    checkpoint: () => runQueued((connection) => connection.runScript(CHECKPOINT_PRAGMA)),
+    vacuum: () => runQueued((connection) => connection.runScript(`VACUUM; ${CHECKPOINT_PRAGMA}`)),
   };
 }
 
