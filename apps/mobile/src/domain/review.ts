@@ -1,3 +1,4 @@
+import { isDateLocked, type Access } from './access';
 import type { LocalDate } from './local-date';
 import { getLocalTime } from './local-time';
 import type { PeriodKind } from './period';
@@ -25,6 +26,14 @@ export interface Review {
   createdAt: string | null;
 }
 
+/** The part of a review that holds no text. */
+export type ReviewMetadata = Pick<Review, 'status' | 'periodEnd' | 'createdAt'>;
+
+/** What a review decides for the period after it. */
+export type ReviewCommitments = Pick<Review, 'nextOutcomes' | 'drop' | 'strategy'>;
+
+export type ReviewAnswers = Pick<Review, 'done' | 'notDone' | 'cause'> & ReviewCommitments;
+
 /** The review's date for the history window: the later of its period's end and its first save. */
 export function getReviewDate(
   { periodEnd, createdAt }: Pick<Review, 'periodEnd' | 'createdAt'>,
@@ -33,4 +42,18 @@ export function getReviewDate(
   const createdDate =
     createdAt === null ? periodEnd : getLocalTime(new Date(createdAt), timeZone).date;
   return createdDate > periodEnd ? createdDate : periodEnd;
+}
+
+/** A draft is still pending, and a pending review can always be written, so it never locks. */
+export function isReviewLocked(
+  review: ReviewMetadata | null,
+  access: Access,
+  timeZone: string,
+): boolean {
+  return review?.status === 'complete' && isDateLocked(getReviewDate(review, timeZone), access);
+}
+
+/** Leaves out the outcomes that a draft has not named yet. */
+export function listNextOutcomes({ nextOutcomes }: ReviewCommitments): string[] {
+  return nextOutcomes?.filter(Boolean) ?? [];
 }

@@ -1,6 +1,15 @@
+import { useProfile } from './profile-queries';
 import { useDatabaseQuery } from './use-database-query';
+import { getLocalTime } from '../../domain/local-time';
 import type { Period } from '../../domain/period';
+import {
+  getLastEndedWeek,
+  isReviewPending,
+  type ScheduleDates,
+} from '../../domain/review-schedule';
+import { listOverviews } from '../../infrastructure/database/review-overview-repository';
 import { findReview } from '../../infrastructure/database/review-repository';
+import { useCurrentTime } from '../current-time';
 
 export function useReview(period: Period) {
   return useDatabaseQuery({
@@ -8,4 +17,25 @@ export function useReview(period: Period) {
     tables: ['reviews'],
     read: (sql) => findReview(sql, period),
   });
+}
+
+/** The profile is read before the first screen renders, so this is never a loading value. */
+export function useScheduleDates(): ScheduleDates {
+  const { today, timeZone } = useCurrentTime();
+  const profile = useProfile();
+  const journalStart = profile ? getLocalTime(new Date(profile.createdAt), timeZone).date : today;
+  return { today, journalStart };
+}
+
+/** The last ended week if its review is pending, otherwise null. Undefined while loading. */
+export function usePendingWeeklyReview(): Period | null | undefined {
+  const dates = useScheduleDates();
+  const week = getLastEndedWeek(dates.today);
+  const overview = useDatabaseQuery({
+    key: ['weekOverview', week.start],
+    tables: ['reviews', 'days'],
+    read: (sql) => listOverviews(sql, [week]),
+  })?.[0];
+  if (!overview) return undefined;
+  return isReviewPending(overview, dates) ? week : null;
 }
