@@ -9,6 +9,7 @@ import { createStylesHook } from '../../shared/theme/theme';
 
 const TABS: { routeName: string; label: string; icon: IconName }[] = [
   { routeName: 'index', label: 'Today', icon: 'morning' },
+  { routeName: 'reviews', label: 'Reviews', icon: 'review' },
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {

@@ -1,0 +1,1 @@
+export { ReviewDetailScreen as default } from '../../../../src/features/reviews/review-detail-screen';

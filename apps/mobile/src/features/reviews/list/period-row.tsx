@@ -1,0 +1,77 @@
+import { spacing } from '@firsthand/design-tokens';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useCurrentTime } from '../../../application/current-time';
+import { getPaywallPath, getReviewPath } from '../../../application/navigation';
+import { useAccess } from '../../../application/queries/entitlement-queries';
+import { listDayStatuses } from '../../../domain/day-status';
+import type { LocalDate } from '../../../domain/local-date';
+import { isReviewLocked } from '../../../domain/review';
+import type { PeriodOverview } from '../../../domain/review-schedule';
+import { Badge } from '../../../shared/components/badge';
+import { Icon } from '../../../shared/components/icon';
+import { ListRow } from '../../../shared/components/list-row';
+import { formatDate } from '../../../shared/format/date-format';
+import { joinLabels } from '../../../shared/format/label-format';
+import { formatPeriod, PERIOD_KIND_LABELS } from '../../../shared/format/period-format';
+import { formatStatusCounts } from '../../../shared/format/status-count-format';
+import { describeEntryCount } from '../review-labels';
+import { StatusStrip } from '../status-strip';
+
+/** Above this scale the title needs the row's width, so the detail moves below it as text. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
+/** Memoised because every check-in save refetches the list, and few of its rows change. */
+export const PeriodRow = memo(function PeriodRow({ overview }: { overview: PeriodOverview }) {
+  const { today, timeZone } = useCurrentTime();
+  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const { period, review, weekEntries } = overview;
+  const isLocked = isReviewLocked(review, useAccess(), timeZone);
+  const isDraft = review?.status === 'draft';
+  const hasStatusStrip = period.kind === 'week' && period.end <= today && !isDraft;
+  const statuses = hasStatusStrip ? listDayStatuses(period, weekEntries, today) : [];
+
+  const overline = PERIOD_KIND_LABELS[period.kind];
+  const title = formatPeriod(period, today);
+  const detail = hasStatusStrip ? formatStatusCounts(statuses) : describeProgress(overview, today);
+  const path = getReviewPath(period);
+
+  return (
+    <ListRow
+      overline={overline}
+      title={title}
+      titleVariant="proseSmall"
+      subtitle={isInline ? undefined : detail}
+      detail={isInline && !hasStatusStrip ? detail : undefined}
+      aria-label={joinLabels(overline, title, detail, isDraft && 'Draft', isLocked && 'Locked')}
+      onPress={() => router.navigate(isLocked ? getPaywallPath(path) : path)}
+      trailing={
+        <View style={styles.trailing}>
+          {isDraft && <Badge label="Draft" />}
+          {isInline && hasStatusStrip && <StatusStrip statuses={statuses} style={styles.strip} />}
+          <Icon
+            name={isLocked ? 'lock' : 'chevronRight'}
+            color={isLocked ? 'accentText' : 'textTertiary'}
+            size={20}
+          />
+        </View>
+      }
+    />
+  );
+});
+
+function describeProgress(
+  { period, review, entryCount }: PeriodOverview,
+  today: LocalDate,
+): string | undefined {
+  if (review?.status === 'draft') return undefined;
+  if (review || period.end < today) return describeEntryCount(entryCount);
+  return `Ready ${period.end === today ? 'today' : formatDate(period.end, 'dayMonthShort')}`;
+}
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  strip: { width: 82 },
+});

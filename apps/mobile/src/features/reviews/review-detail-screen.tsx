@@ -1,0 +1,71 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { CompletedReview } from './completed-review';
+import { ReviewEditor } from './editor/review-editor';
+import { PeriodInProgress } from './period-in-progress';
+import { usePeriodSummary } from './review-detail-queries';
+import { AccessGate } from '../../application/components/access-gate';
+import { NotFoundScreen } from '../../application/components/not-found-screen';
+import { useCurrentTime } from '../../application/current-time';
+import { getReviewPath } from '../../application/navigation';
+import { useAccess } from '../../application/queries/entitlement-queries';
+import { useReview } from '../../application/queries/review-queries';
+import type { Period } from '../../domain/period';
+import type { PeriodSummary } from '../../domain/period-summary';
+import { isReviewLocked, type Review } from '../../domain/review';
+import { isReviewWritable, parsePeriod } from '../../domain/review-schedule';
+import { DoubleTapGuard } from '../../shared/components/double-tap-guard';
+import { Screen } from '../../shared/components/screen';
+import { useRetainedRecord } from '../../shared/hooks/use-retained-record';
+
+export function ReviewDetailScreen() {
+  const { kind, periodStart } = useLocalSearchParams();
+  const period = parsePeriod(kind, periodStart);
+  if (!period) return <NotFoundScreen />;
+  return <ReviewDetail key={getReviewPath(period)} period={period} />;
+}
+
+function ReviewDetail({ period }: { period: Period }) {
+  const { today, timeZone } = useCurrentTime();
+  const access = useAccess();
+  const review = useRetainedRecord(useReview(period));
+  const summary = usePeriodSummary(period);
+  // Travel west can move today back before the period's last day; that must not close the form.
+  const [openingDate] = useState(today);
+  const latestDate = today > openingDate ? today : openingDate;
+
+  if (period.start > latestDate) return <NotFoundScreen />;
+  if (review === undefined || !summary) return <Screen />;
+  if (!isReviewWritable({ period, review }, latestDate))
+    return <PeriodInProgress summary={summary} />;
+
+  return (
+    <AccessGate isLocked={isReviewLocked(review, access, timeZone)} path={getReviewPath(period)}>
+      <WritableReview review={review} summary={summary} />
+    </AccessGate>
+  );
+}
+
+type ReviewView = 'editor' | 'completed' | 'completedAfterEditor';
+
+function WritableReview({ review, summary }: { review: Review | null; summary: PeriodSummary }) {
+  // State rather than derived from `review`, so that the editor stays mounted until its save ends.
+  const [view, setView] = useState<ReviewView>(
+    review?.status === 'complete' ? 'completed' : 'editor',
+  );
+  if (view === 'editor' || !review) {
+    return (
+      <ReviewEditor
+        review={review}
+        summary={summary}
+        onFinish={() => setView('completedAfterEditor')}
+      />
+    );
+  }
+  return (
+    <DoubleTapGuard isEnabled={view === 'completedAfterEditor'}>
+      <CompletedReview review={review} summary={summary} onEdit={() => setView('editor')} />
+    </DoubleTapGuard>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import { getFormDraftKey, useDeleteReview } from './review-detail-queries';
+import { getReviewTitle } from './review-labels';
+import { ScreenHeader } from '../../application/components/screen-header';
+import { useCurrentTime } from '../../application/current-time';
+import { useFormDraftWriter } from '../../application/forms/form-draft-writer-provider';
+import { closeScreen } from '../../application/navigation';
+import type { Period } from '../../domain/period';
+import { ConfirmSheet } from '../../shared/components/confirm-sheet';
+import { IconButton } from '../../shared/components/icon-button';
+import { formatPeriod } from '../../shared/format/period-format';
+
+interface ReviewHeaderProps {
+  period: Period;
+  isDeletable?: boolean;
+  onClose?: () => void;
+}
+
+/** Names the period too, because the screen's title scrolls away above the questions. */
+export function ReviewHeader({ period, isDeletable, onClose }: ReviewHeaderProps) {
+  const { today } = useCurrentTime();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <ScreenHeader
+        title={`${getReviewTitle(period.kind)}\n${formatPeriod(period, today)}`}
+        onClose={onClose}
+        trailing={
+          isDeletable && (
+            <IconButton icon="delete" label="Delete" onPress={() => setIsConfirming(true)} />
+          )
+        }
+      />
+      {isConfirming && <DeleteReviewSheet period={period} onClose={() => setIsConfirming(false)} />}
+    </>
+  );
+}
+
+function DeleteReviewSheet({ period, onClose }: { period: Period; onClose: () => void }) {
+  const writer = useFormDraftWriter();
+  const deleteReview = useDeleteReview();
+
+  function confirmDeletion() {
+    // Queues any unwritten form draft ahead of the deletion, so that it cannot land afterwards.
+    void writer.flushWrites();
+    deleteReview.mutate(period, () => {
+      writer.cancelWrite(getFormDraftKey(period));
+      closeScreen();
+    });
+  }
+
+  return (
+    <ConfirmSheet
+      title="Delete this review?"
+      message="Its answers are erased. Your daily entries stay. This cannot be undone."
+      confirmLabel="Delete review"
+      hasSaveError={deleteReview.hasError}
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+    />
+  );
+}
