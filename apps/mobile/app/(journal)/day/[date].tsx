@@ -1,0 +1,1 @@
+export { DayDetailScreen as default } from '../../../src/features/history/day/day-detail-screen';

@@ -1,0 +1,63 @@
+import { useFormDraftWriter } from '../../../application/forms/form-draft-writer-provider';
+import { useDatabaseMutation } from '../../../application/queries/use-database-mutation';
+import { useDatabaseQuery } from '../../../application/queries/use-database-query';
+import type { CustomAnswer } from '../../../domain/custom-question';
+import type { DayEntry } from '../../../domain/day-entry';
+import type { FormDraftKey } from '../../../domain/form-draft';
+import type { Action } from '../../../domain/goal';
+import { DAY_PARTS, isCheckInDraft } from '../../../domain/history';
+import type { LocalDate } from '../../../domain/local-date';
+import { listActions } from '../../../infrastructure/database/action-repository';
+import { listCustomAnswers } from '../../../infrastructure/database/custom-answer-repository';
+import { findDayEntry, saveDayFields } from '../../../infrastructure/database/day-repository';
+import { listFormDraftKeys } from '../../../infrastructure/database/form-draft-repository';
+import { deleteDay } from '../../../infrastructure/database/history-repository';
+
+export interface DayRecords {
+  date: LocalDate;
+  entry: DayEntry | null;
+  customAnswers: CustomAnswer[];
+  actions: Action[];
+  draftKeys: FormDraftKey[];
+}
+
+export function useDayRecords(date: LocalDate) {
+  const range = { start: date, end: date };
+  return useDatabaseQuery<DayRecords>({
+    key: ['dayRecords', date],
+    tables: ['days', 'custom_answers', 'actions', 'form_drafts'],
+    read: async (sql) => ({
+      date,
+      entry: await findDayEntry(sql, date),
+      customAnswers: await listCustomAnswers(sql, date),
+      actions: await listActions(sql, range),
+      draftKeys: (await listFormDraftKeys(sql, range)).filter(isCheckInDraft),
+    }),
+  });
+}
+
+export function useDeleteDay(date: LocalDate, onDeleted: () => void) {
+  const writer = useFormDraftWriter();
+  const { mutate, hasError } = useDatabaseMutation<LocalDate>({
+    tables: ['days', 'custom_answers', 'form_drafts'],
+    write: deleteDay,
+  });
+
+  function submitDeletion() {
+    // Queues unwritten drafts ahead of the deletion. They are cancelled only once it has succeeded.
+    void writer.flushWrites();
+    mutate(date, () => {
+      for (const kind of DAY_PARTS) writer.cancelWrite({ kind, date });
+      onDeleted();
+    });
+  }
+
+  return { submitDeletion, hasError };
+}
+
+export function useDeleteMentorReply() {
+  return useDatabaseMutation<LocalDate>({
+    tables: ['days'],
+    write: (sql, date, now) => saveDayFields(sql, date, { mentorReply: null }, now),
+  });
+}

@@ -1,0 +1,39 @@
+import { DAY_STATUS_LABELS, getEntryStatus } from '../../../domain/day-status';
+import type { HistoryDay } from '../../../domain/history';
+import { ListRow } from '../../../shared/components/list-row';
+import { formatDate } from '../../../shared/format/date-format';
+import { joinLabels } from '../../../shared/format/label-format';
+
+interface HistoryDayRowProps {
+  day: HistoryDay;
+  valueName: string | null;
+  onPress: () => void;
+}
+
+export function HistoryDayRow({
+  day: { date, entry, hasDraft },
+  valueName,
+  onPress,
+}: HistoryDayRowProps) {
+  const overline = joinLabels(
+    `${formatDate(date, 'weekdayShort')} ${formatDate(date, 'day')}`,
+    valueName,
+  );
+  const title = entry ? entry.outcome || 'No outcome set' : DAY_STATUS_LABELS.noEntry;
+  const subtitle = hasDraft ? 'Unsaved draft' : undefined;
+  return (
+    <ListRow
+      aria-label={joinLabels(
+        overline,
+        title,
+        subtitle,
+        entry && DAY_STATUS_LABELS[getEntryStatus(entry)],
+      )}
+      overline={overline}
+      title={title}
+      titleVariant={entry?.outcome ? 'proseSmall' : 'proseItalicSmall'}
+      subtitle={subtitle}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import { DAY_COLUMNS, toDayEntry, type DayRow } from './day-row';
+import { REVIEW_COLUMNS, toReview, type ReviewRow } from './review-row';
+import type { SqlExecutor } from './sql-connection';
+import { MAX_DATE, type LocalDate } from '../../domain/local-date';
+import { getSearchResultKey, type CustomAnswerText, type SearchResult } from '../../domain/search';
+import { getStartOfDay } from '../../domain/start-of-day';
+
+export interface SearchCriteria {
+  /** From `parseSearchTerms`. */
+  terms: readonly string[];
+  /** Text that this window locks has no effect on the results. */
+  historyStart: LocalDate;
+  timeZone: string;
+}
+
+interface SearchPage {
+  cursor: Pick<SearchResult, 'date' | 'kind'>;
+  limit: number;
+}
+
+/** Sorts after every result. */
+const INITIAL_CURSOR = { date: MAX_DATE, kind: 'year' } as const;
+
+/** `search_text` is already case-folded, and GLOB scans faster than LIKE or instr. */
+const MATCH_CONDITION = '(search_text GLOB ? AND search_text GLOB ?)';
+const FREQUENT_PREFIX_PATTERN = /^[etaoinshrdl]+/;
+
+/** Returns up to `limit` days and reviews that follow `lastResult`, newest first. */
+export async function searchJournal(
+  sql: SqlExecutor,
+  criteria: SearchCriteria,
+  lastResult: SearchResult | null,
+  limit: number,
+): Promise<SearchResult[]> {
+  if (criteria.terms.length === 0) return [];
+  const page = { cursor: lastResult ?? INITIAL_CURSOR, limit };
+  const days = await searchDays(sql, criteria, page);
+  const reviews = await searchReviews(sql, criteria, page);
+  return [...days, ...reviews]
+    .sort((left, right) => (getSearchResultKey(left) < getSearchResultKey(right) ? 1 : -1))
+    .slice(0, limit);
+}
+
+/**
+ * The parameters of `MATCH_CONDITION`. GLOB stops at every occurrence of a pattern's first letter,
+ * so the suffix of `term` that starts with an infrequent letter rejects most rows sooner.
+ */
+function buildMatchPatterns(term: string): string[] {
+  const suffix = term.replace(FREQUENT_PREFIX_PATTERN, '');
+  return [suffix, term].map((text) => `*${text.replace(/[*?[]/g, '[$&]')}*`);
+}
+
+async function searchDays(
+  sql: SqlExecutor,
+  { terms, historyStart }: SearchCriteria,
+  { cursor, limit }: SearchPage,
+): Promise<SearchResult[]> {
+  const termCondition = `(${MATCH_CONDITION}
+    OR date IN (SELECT date FROM custom_answers WHERE ${MATCH_CONDITION}))`;
+  const rows = await sql.getAll<DayRow>(
+    `SELECT ${DAY_COLUMNS} FROM days
+     WHERE date >= ? AND (date, 'day') < (?, ?) AND ${terms.map(() => termCondition).join(' AND ')}
+     ORDER BY date DESC LIMIT ?`,
+    [
+      historyStart,
+      cursor.date,
+      cursor.kind,
+      ...terms.map(buildMatchPatterns).flatMap((patterns) => [...patterns, ...patterns]),
+      limit,
+    ],
+  );
+  const customAnswers = await listCustomAnswerTexts(
+    sql,
+    rows.map(({ date }) => date),
+  );
+  return rows.map((row) => ({
+    kind: 'day',
+    date: row.date,
+    entry: toDayEntry(row),
+    customAnswers: customAnswers.filter(({ date }) => date === row.date),
+  }));
+}
+
+function listCustomAnswerTexts(sql: SqlExecutor, dates: LocalDate[]): Promise<CustomAnswerText[]> {
+  return sql.getAll<CustomAnswerText>(
+    `SELECT date, question_text AS questionText, text FROM custom_answers
+     WHERE date IN (SELECT value FROM json_each(?)) ORDER BY rowid`,
+    [JSON.stringify(dates)],
+  );
+}
+
+/** The first condition is the negation of `isReviewLocked`; a property test keeps the two equal. */
+async function searchReviews(
+  sql: SqlExecutor,
+  { terms, historyStart, timeZone }: SearchCriteria,
+  { cursor, limit }: SearchPage,
+): Promise<SearchResult[]> {
+  const rows = await sql.getAll<ReviewRow>(
+    `SELECT ${REVIEW_COLUMNS} FROM reviews
+     WHERE (period_end >= ? OR status = 'draft' OR unixepoch(created_at) * 1000 >= ?)
+       AND (period_end, kind) < (?, ?) AND ${terms.map(() => MATCH_CONDITION).join(' AND ')}
+     ORDER BY period_end DESC, kind DESC LIMIT ?`,
+    [
+      historyStart,
+      getStartOfDay(historyStart, timeZone).getTime(),
+      cursor.date,
+      cursor.kind,
+      ...terms.flatMap(buildMatchPatterns),
+      limit,
+    ],
+  );
+  return rows.map((row) => ({ kind: row.kind, date: row.period_end, review: toReview(row) }));
+}
