@@ -1,0 +1,6 @@
+package: api
+generate:
+  models: true
+  chi-server: true
+compatibility:
+  always-prefix-enum-values: true
