@@ -7,6 +7,7 @@ import { SkylineScreen } from '../../application/components/skyline-screen';
 import { ButtonRow } from '../../shared/components/button-row';
 import { ScreenTitle } from '../../shared/components/screen-title';
 import { Text } from '../../shared/components/text';
+import { TrailingButtonRow } from '../../shared/components/trailing-button-row';
 import { useAnnouncement } from '../../shared/hooks/use-announcement';
 import { createStylesHook } from '../../shared/theme/theme';
 
@@ -15,9 +16,10 @@ interface IntroPageProps {
   cardIndex: number;
   onContinue: () => void;
   onSkip: () => void;
+  onImport: () => void;
 }
 
-export function IntroPage({ card, cardIndex, onContinue, onSkip }: IntroPageProps) {
+export function IntroPage({ card, cardIndex, onContinue, onSkip, onImport }: IntroPageProps) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   useAnnouncement(card.title);
@@ -43,16 +45,18 @@ export function IntroPage({ card, cardIndex, onContinue, onSkip }: IntroPageProp
           {card.message}
         </Text>
       </Animated.View>
-      <View
-        accessible
-        role="img"
-        aria-label={`Card ${cardIndex + 1} of ${INTRO_CARDS.length}`}
-        style={styles.indicator}
-      >
-        {INTRO_CARDS.map(({ dayPart }, index) => (
-          <View key={dayPart} style={[styles.dot, index === cardIndex && styles.currentDot]} />
-        ))}
-      </View>
+      <TrailingButtonRow action={{ label: 'Import a journal', onPress: onImport }}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Card ${cardIndex + 1} of ${INTRO_CARDS.length}`}
+          style={styles.indicator}
+        >
+          {INTRO_CARDS.map(({ dayPart }, index) => (
+            <View key={dayPart} style={[styles.dot, index === cardIndex && styles.currentDot]} />
+          ))}
+        </View>
+      </TrailingButtonRow>
     </SkylineScreen>
   );
 }

@@ -8,9 +8,15 @@ import { SaveErrorNotice } from '../../shared/components/save-error-notice';
 import { Screen } from '../../shared/components/screen';
 import { ScreenTitle } from '../../shared/components/screen-title';
 import { Text } from '../../shared/components/text';
+import { TextButton } from '../../shared/components/text-button';
 import { TextField } from '../../shared/components/text-field';
 
-export function ProfileSetupPage({ form }: { form: ReturnType<typeof useProfileSetupForm> }) {
+interface ProfileSetupPageProps {
+  form: ReturnType<typeof useProfileSetupForm>;
+  onImport: () => void;
+}
+
+export function ProfileSetupPage({ form, onImport }: ProfileSetupPageProps) {
   const { fields, errors, setFields, submitFields, skipSetup, hasSaveError } = form;
   return (
     <Screen
@@ -45,6 +51,7 @@ export function ProfileSetupPage({ form }: { form: ReturnType<typeof useProfileS
         icon="lock"
         text={`Everything you write stays on this phone. The free tier shows the last ${FREE_HISTORY_DAY_COUNT} days.`}
       />
+      <TextButton label="Import a journal" align="start" onPress={onImport} />
     </Screen>
   );
 }

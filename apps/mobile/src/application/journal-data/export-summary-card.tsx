@@ -1,0 +1,51 @@
+import { spacing } from '@firsthand/design-tokens';
+import { StyleSheet, View } from 'react-native';
+
+import type { JournalExport } from '../../domain/journal-export';
+import { getLocalTime } from '../../domain/local-time';
+import { Card } from '../../shared/components/card';
+import { Text } from '../../shared/components/text';
+import { formatDate } from '../../shared/format/date-format';
+import { formatNumber } from '../../shared/format/number-format';
+import { useCurrentTime } from '../current-time';
+
+export function ExportSummaryCard({ exportedAt, journal }: JournalExport) {
+  const { timeZone } = useCurrentTime();
+  const { date } = getLocalTime(new Date(exportedAt), timeZone);
+  const counts = {
+    Entries: journal.days.length,
+    Values: journal.values.length,
+    Goals: journal.goals.length,
+    Reviews: journal.reviews.length,
+  };
+
+  return (
+    <Card variant="inset" style={styles.card}>
+      <Text variant="overline" color="accentText">
+        Exported {formatDate(date, 'dayMonthYear')}
+      </Text>
+      <View style={styles.counts}>
+        {Object.entries(counts).map(([label, count]) => (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label} in the export: ${formatNumber(count)}`}
+            style={styles.count}
+          >
+            <Text variant="title">{formatNumber(count)}</Text>
+            <Text variant="caption" color="textTertiary">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  count: { flexGrow: 1 },
+});
