@@ -31,6 +31,7 @@ module.exports = defineConfig({
       timeout: 300_000,
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },
+    { name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.spec.ts', timeout: 600_000 },
   ],
   webServer: PREVIEW_URL
     ? []
