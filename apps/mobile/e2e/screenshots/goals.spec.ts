@@ -22,10 +22,16 @@ test('goals from empty', async ({ app, page }) => {
 
 test('goals with the sample journal', async ({ app, page }) => {
   await app.openPath('/', { seed: 'sample' });
+  await app.tapButton('Add an action');
+  await captureState(page, 'action-add');
+  await app.tapButton('Cancel');
   await addAction(app, 'Call the surveyor');
   await app.getControl('checkbox', 'Call the surveyor').tap();
   await app.tapButton(/^Goals/);
   await captureState(page, 'goals');
+  await app.tapButton('Edit Call the surveyor, Today');
+  await captureState(page, 'action-edit');
+  await app.tapButton('Cancel');
   await app.tapButton('Edit goal: Open my own practice');
   await captureState(page, 'goal-edit');
   await app.tapButton('Cancel');
@@ -60,6 +66,8 @@ test('actions on Today and in the check-ins', async ({ app, page }) => {
   await expect(app.getText('Action removed')).toBeVisible();
   await app.changeDevSettings({ areWritesFailing: true });
   await app.tapButton('Undo');
-  await startTouchDrag(app.getText('Call the surveyor'), { deltaX: -110 });
+  await expect(app.getText('Dismiss')).toBeVisible();
+  // A browser keeps the touched control in its pressed state, which would dim the row's text.
+  await startTouchDrag(app.getControl('checkbox', 'Call the surveyor'), { deltaX: -110 });
   await captureState(page, 'today-swipe-and-failed-undo');
 });

@@ -2,6 +2,9 @@ import { expect } from '@playwright/test';
 
 const TOUCH_STEP_COUNT = 12;
 
+/** A touch that ends while moving starts a fling, during which Chromium suppresses the next tap. */
+const RELEASE_DELAY_MS = 150;
+
 /** From Today. With `newGoalTitle` the journal must have no active goal. */
 export async function addAction(app, text, newGoalTitle) {
   await app.tapButton('Add an action');
@@ -34,5 +37,6 @@ export async function startTouchDrag(locator, { deltaX = 0, deltaY = 0 }) {
 
 export async function swipeLeft(locator) {
   const endTouch = await startTouchDrag(locator, { deltaX: -170 });
+  await locator.page().waitForTimeout(RELEASE_DELAY_MS);
   await endTouch();
 }

@@ -58,6 +58,8 @@ export function useActionRemoval() {
   const restorableActions = removedActions.filter(({ goalId }) =>
     goals?.some((goal) => goal.id === goalId),
   );
+  if (removedActions.length > 0 && restorableActions.length === 0) dismissUndo();
+
   return {
     restorableCount: restorableActions.length,
     hasUndoError: undoStatus === 'error',

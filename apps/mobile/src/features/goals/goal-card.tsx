@@ -40,12 +40,7 @@ export function GoalCard({ overview, valueName, onEdit }: GoalCardProps) {
               {valueName}
             </Text>
           )}
-          <View style={styles.titleLine}>
-            <Text variant="heading" style={styles.wrappingText}>
-              {goal.title}
-            </Text>
-            <Icon name="chevronRight" color="textTertiary" size={20} />
-          </View>
+          <Text variant="heading">{goal.title}</Text>
         </Touchable>
         <IconButton
           icon="more"
@@ -71,7 +66,7 @@ export function GoalCard({ overview, valueName, onEdit }: GoalCardProps) {
           style={styles.addButton}
         >
           <Icon name="add" color="primary" size={24} />
-          <Text variant="label" color="primary" style={styles.wrappingText}>
+          <Text variant="label" color="primary" style={styles.addLabel}>
             Add an action
           </Text>
         </Touchable>
@@ -83,8 +78,7 @@ export function GoalCard({ overview, valueName, onEdit }: GoalCardProps) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   link: { flex: 1, justifyContent: 'center', paddingVertical: spacing.md },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  wrappingText: { flexShrink: 1 },
+  addLabel: { flexShrink: 1 },
   addButton: {
     minHeight: sizes.control,
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { spacing } from '@firsthand/design-tokens';
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { useOpenDay } from '../../application/use-open-day';
 import type { DayEntry } from '../../domain/day-entry';
 import { DAY_STATUS_LABELS, getEntryStatus } from '../../domain/day-status';
 import { BlockQuote } from '../../shared/components/block-quote';
@@ -14,9 +14,10 @@ import { joinLabels } from '../../shared/format/label-format';
 
 /** A locked day shows its date and status without its text. */
 export function GoalDayRow({ entry, isLocked }: { entry: DayEntry; isLocked: boolean }) {
+  const openDay = useOpenDay();
   const status = getEntryStatus(entry);
   return (
-    <Touchable onPress={() => router.navigate(`/day/${entry.date}`)} style={styles.row}>
+    <Touchable onPress={() => openDay(entry.date)} style={styles.row}>
       <View style={styles.heading}>
         <DayStatusIcon status={status} />
         <Text variant="overline" color="textSecondary" style={styles.date}>

@@ -1,3 +1,4 @@
+import { spacing } from '@firsthand/design-tokens';
 import { View, type AccessibilityProps } from 'react-native';
 
 import { playHaptic } from '../haptics';
@@ -37,7 +38,7 @@ export function Checkbox({ label, isChecked, onChange, ...accessibilityProps }: 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  target: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 12 },
+  target: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.md },
   box: {
     width: 24,
     height: 24,
