@@ -18,11 +18,30 @@ export interface Profile {
 
 export const DEFAULT_LIFESPAN_YEARS = 85;
 
+export const AVATAR_KEYS = [
+  'tower',
+  'sunrise',
+  'bridge',
+  'compass',
+  'summit',
+  'railway',
+  'torch',
+  'arch',
+] as const;
+export type AvatarKey = (typeof AVATAR_KEYS)[number];
+
+const DEFAULT_AVATAR_KEY: AvatarKey = 'tower';
+
+/** An imported profile can hold any `storedKey`; an unknown one resolves to the default. */
+export function resolveAvatarKey(storedKey: string): AvatarKey {
+  return AVATAR_KEYS.find((avatarKey) => avatarKey === storedKey) ?? DEFAULT_AVATAR_KEY;
+}
+
 export function createDefaultProfile(id: string, createdAt: string): Profile {
   return {
     id,
     name: null,
-    avatarKey: 'tower',
+    avatarKey: DEFAULT_AVATAR_KEY,
     birthDate: null,
     lifespanYears: DEFAULT_LIFESPAN_YEARS,
     mentorEnabled: false,

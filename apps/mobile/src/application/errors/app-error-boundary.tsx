@@ -1,17 +1,27 @@
 import { Component, type ReactNode } from 'react';
 
 import { ErrorScreen } from './error-screen';
+import type { CrashReporter } from '../../infrastructure/crash-reporter/crash-reporter';
+import { useServices } from '../services';
 
-interface AppErrorBoundaryState {
+interface ErrorBoundaryProps {
+  crashReporter: CrashReporter;
+  children: ReactNode;
+}
+
+interface ErrorBoundaryState {
   error: Error | null;
 }
 
-/** Sits inside the providers, so that unwritten form drafts outlive the screen that threw. */
-export class AppErrorBoundary extends Component<{ children: ReactNode }, AppErrorBoundaryState> {
-  override state: AppErrorBoundaryState = { error: null };
+class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { error: null };
 
-  static getDerivedStateFromError(error: Error): AppErrorBoundaryState {
+  static getDerivedStateFromError(error: Error): ErrorBoundaryState {
     return { error };
+  }
+
+  override componentDidCatch(error: Error) {
+    this.props.crashReporter.reportError(error);
   }
 
   override render() {
@@ -19,4 +29,9 @@ export class AppErrorBoundary extends Component<{ children: ReactNode }, AppErro
     if (!error) return this.props.children;
     return <ErrorScreen error={error} onRetry={() => this.setState({ error: null })} />;
   }
+}
+
+/** Sits inside the providers, so that unwritten form drafts outlive the screen that threw. */
+export function AppErrorBoundary({ children }: { children: ReactNode }) {
+  return <ErrorBoundary crashReporter={useServices().crashReporter}>{children}</ErrorBoundary>;
 }

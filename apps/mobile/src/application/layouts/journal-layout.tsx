@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
 
+import { useReminderTaps } from '../use-reminder-taps';
+
 /** These screens have a close button instead of a back button, and rise from the bottom. */
 const MODAL_ROUTE_NAMES = ['morning', 'midday', 'evening', 'paywall'];
 
@@ -8,6 +10,7 @@ export const JOURNAL_LAYOUT_SETTINGS = { anchor: '(tabs)' };
 
 /** Every screen that needs a profile. */
 export function JournalLayout() {
+  useReminderTaps();
   return (
     <Stack
       screenOptions={({ route }) => ({

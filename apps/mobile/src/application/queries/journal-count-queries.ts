@@ -1,0 +1,10 @@
+import { useDatabaseQuery } from './use-database-query';
+import { countJournalRecords } from '../../infrastructure/database/journal-count-repository';
+
+export function useJournalCounts() {
+  return useDatabaseQuery({
+    key: ['journalCounts'],
+    tables: ['days', 'journal_values', 'goals', 'reviews'],
+    read: countJournalRecords,
+  });
+}

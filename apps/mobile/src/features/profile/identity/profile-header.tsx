@@ -1,0 +1,50 @@
+import { spacing } from '@firsthand/design-tokens';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from './avatar';
+import { EditProfileSheet } from './edit-profile-sheet';
+import { useCurrentTime } from '../../../application/current-time';
+import { getLocalTime } from '../../../domain/local-time';
+import { resolveAvatarKey, type Profile } from '../../../domain/profile';
+import { getTextLength } from '../../../domain/text';
+import { IconButton } from '../../../shared/components/icon-button';
+import { Text } from '../../../shared/components/text';
+import { formatDate } from '../../../shared/format/date-format';
+
+/** A longer name does not fit beside the avatar in the display size. */
+const MAX_DISPLAY_NAME_LENGTH = 12;
+
+export function ProfileHeader({ profile }: { profile: Profile }) {
+  const { timeZone } = useCurrentTime();
+  const [isEditing, setIsEditing] = useState(false);
+  const name = profile.name || 'Your journal';
+  const startDate = getLocalTime(new Date(profile.createdAt), timeZone).date;
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.avatar}>
+        <Avatar avatarKey={resolveAvatarKey(profile.avatarKey)} />
+      </View>
+      <View style={styles.text}>
+        <Text variant="overline" color="accentText">
+          Since {formatDate(startDate, 'monthYear')}
+        </Text>
+        <Text
+          role="heading"
+          variant={getTextLength(name) > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+        >
+          {name}
+        </Text>
+      </View>
+      <IconButton icon="edit" label="Edit profile" onPress={() => setIsEditing(true)} />
+      {isEditing && <EditProfileSheet profile={profile} onClose={() => setIsEditing(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  avatar: { width: 56, marginRight: spacing.md },
+  text: { flex: 1 },
+});

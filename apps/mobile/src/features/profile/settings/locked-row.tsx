@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+
+import { getPaywallPath } from '../../../application/navigation';
+import { Badge } from '../../../shared/components/badge';
+import { ListRow, type ListRowProps } from '../../../shared/components/list-row';
+import { joinLabels } from '../../../shared/format/label-format';
+
+interface LockedRowProps extends Pick<ListRowProps, 'icon' | 'title'> {
+  /** The screen that a purchase continues to. */
+  nextPath?: string;
+}
+
+/** A setting that needs Plus. It opens the paywall. */
+export function LockedRow({ icon, title, nextPath }: LockedRowProps) {
+  return (
+    <ListRow
+      icon={icon}
+      title={title}
+      aria-label={joinLabels(title, 'Needs Plus')}
+      trailing={<Badge icon="lock" label="Plus" />}
+      onPress={() => router.navigate(getPaywallPath(nextPath))}
+    />
+  );
+}
