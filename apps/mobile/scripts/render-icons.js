@@ -5,7 +5,7 @@ const { chromium } = require('@playwright/test');
 
 const { findChromiumPath } = require('./chromium-path');
 
-const IMAGE_SIZE = 1024;
+const DEFAULT_IMAGE_SIZE = 1024;
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/images');
 
 // The tower continues below the 100-unit box, because Android's mask shows part of that margin.
@@ -25,6 +25,7 @@ const IMAGES = {
   'icon.png': { viewBox: '0 0 100 100', content: BACKGROUND + FOREGROUND },
   'adaptive-icon.png': { viewBox: ADAPTIVE_VIEW_BOX, content: FOREGROUND },
   'monochrome-icon.png': { viewBox: '-45 -45 190 190', content: SILHOUETTE },
+  'notification-icon.png': { viewBox: '0 0 100 100', content: SILHOUETTE, size: 96 },
   'splash-icon.png': {
     viewBox: '0 0 100 100',
     content: `<clipPath id="disc"><circle cx="50" cy="50" r="50"/></clipPath>
@@ -34,8 +35,10 @@ const IMAGES = {
 
 async function renderIcons() {
   const browser = await chromium.launch({ executablePath: findChromiumPath() });
-  const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
-  for (const [fileName, { viewBox, content }] of Object.entries(IMAGES)) {
+  const page = await browser.newPage();
+  for (const [fileName, image] of Object.entries(IMAGES)) {
+    const { viewBox, content, size = DEFAULT_IMAGE_SIZE } = image;
+    await page.setViewportSize({ width: size, height: size });
     await page.setContent(
       `<body style="margin:0"><svg viewBox="${viewBox}" style="display:block">${content}</svg>`,
     );
