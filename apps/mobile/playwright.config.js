@@ -1,12 +1,26 @@
 const { defineConfig } = require('@playwright/test');
 
+const { STATIC_PREVIEW_PORT, TEST_SERVER_PORT } = require('./e2e/support/test-ports');
 const { findChromiumPath } = require('./scripts/chromium-path');
 
-const STATIC_PREVIEW_PORT = 8090;
 const STATIC_PREVIEW_URL = `http://localhost:${STATIC_PREVIEW_PORT}`;
 
 /** Set PREVIEW_URL to use a running `npm run dev` instead of the static build in dev/dist. */
 const PREVIEW_URL = process.env.PREVIEW_URL;
+
+const PREVIEW_SERVER = {
+  command: `sirv dev/dist --single --quiet --port ${STATIC_PREVIEW_PORT}`,
+  url: STATIC_PREVIEW_URL,
+};
+
+const MENTOR_SERVER = {
+  command: 'go -C ../server run ./dev -temporary-database',
+  env: { LISTEN_ADDRESS: `127.0.0.1:${TEST_SERVER_PORT}` },
+  url: `http://127.0.0.1:${TEST_SERVER_PORT}/healthz`,
+  timeout: 300_000,
+  // The server drops its database on this signal.
+  gracefulShutdown: { signal: 'SIGINT', timeout: 30_000 },
+};
 
 module.exports = defineConfig({
   timeout: 120_000,
@@ -33,12 +47,5 @@ module.exports = defineConfig({
     },
     { name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.spec.ts', timeout: 600_000 },
   ],
-  webServer: PREVIEW_URL
-    ? []
-    : [
-        {
-          command: `sirv dev/dist --single --quiet --port ${STATIC_PREVIEW_PORT}`,
-          url: STATIC_PREVIEW_URL,
-        },
-      ],
+  webServer: PREVIEW_URL ? [] : [PREVIEW_SERVER, MENTOR_SERVER],
 });

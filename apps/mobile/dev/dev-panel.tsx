@@ -75,6 +75,16 @@ export function DevPanel() {
         name="storeDelayMs"
         options={{ None: 0, '3 seconds': 3000 }}
       />
+      <SettingControl
+        label="Mentor"
+        name="mentorBehavior"
+        options={{ Replies: 'reply', Hangs: 'hang', Fails: 'fail', Refuses: 'refuse' }}
+      />
+      <SettingControl
+        label="Notification permission"
+        name="isNotificationPermissionGranted"
+        options={{ Granted: true, Denied: false }}
+      />
     </View>
   );
 }

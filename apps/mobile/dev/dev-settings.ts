@@ -9,12 +9,18 @@ import type { SeedName } from './seed-data/seed-database';
 
 export interface DevSettings extends FakeStoreState {
   areWritesFailing: boolean;
+  isNotificationPermissionGranted: boolean;
+  mentorBehavior: 'reply' | 'hang' | 'fail' | 'refuse';
+  serverPort: number;
   seedRequest: { name: SeedName; requestedAt: number } | null;
 }
 
 const DEFAULT_SETTINGS: DevSettings = {
   ...DEFAULT_FAKE_STORE_STATE,
   areWritesFailing: false,
+  isNotificationPermissionGranted: true,
+  mentorBehavior: 'reply',
+  serverPort: 8787,
   seedRequest: null,
 };
 

@@ -1,5 +1,9 @@
 import { TextInput } from 'react-native';
 
+import { createFakeJournalFiles } from './fake-journal-files';
+import { createFakeMentorClient } from './fake-mentor-client';
+import { createFakeReminders } from './fake-reminders';
+import { createFakeWidgets } from './fake-widgets';
 import { createTestDatabase } from './test-database';
 import { createFakeBilling } from '../dev/fake-billing';
 
@@ -15,6 +19,11 @@ export function createTestServices() {
     clock,
     billing: createFakeBilling(),
     legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
+    mentorClient: createFakeMentorClient(),
+    journalFiles: createFakeJournalFiles(),
+    reminders: createFakeReminders(),
+    crashReporter: { reportError: jest.fn() },
+    widgets: createFakeWidgets(),
     DateTimePicker: FakeDateTimePicker,
   };
 }

@@ -1,7 +1,7 @@
 import type { DayEntry } from './day-entry';
 import type { LocalDate } from './local-date';
 import type { ReviewFields } from './review-fields';
-import { sanitizeText } from './text';
+import { appendUniqueLine } from './text-lines';
 
 export type FillTarget = 'done' | 'notDone';
 
@@ -38,9 +38,4 @@ export function applyFillItems(
     texts[target] = appendUniqueLine(texts[target], line);
   }
   return texts;
-}
-
-function appendUniqueLine(text: string, line: string): string {
-  if (sanitizeText(text) === '') return line;
-  return `\n${text}\n`.includes(`\n${line}\n`) ? text : `${text.trimEnd()}\n${line}`;
 }

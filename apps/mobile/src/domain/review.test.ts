@@ -32,9 +32,9 @@ describe('isReviewLocked', () => {
     expect(isLockedOn('2027-01-12', review, 'America/New_York')).toBe(true);
   });
 
-  test('leaves an old draft open', () => {
+  test('locks an old saved draft too', () => {
     expect(isLockedOn('2027-01-12', buildReview('month', '2026-03-01', { status: 'draft' }))).toBe(
-      false,
+      true,
     );
   });
 });

@@ -35,7 +35,7 @@ export type ReviewCommitments = Pick<Review, 'nextOutcomes' | 'drop' | 'strategy
 export type ReviewAnswers = Pick<Review, 'done' | 'notDone' | 'cause'> & ReviewCommitments;
 
 /** The review's date for the history window: the later of its period's end and its first save. */
-export function getReviewDate(
+function getReviewDate(
   { periodEnd, createdAt }: Pick<Review, 'periodEnd' | 'createdAt'>,
   timeZone: string,
 ): LocalDate {
@@ -44,13 +44,13 @@ export function getReviewDate(
   return createdDate > periodEnd ? createdDate : periodEnd;
 }
 
-/** A draft is still pending, and a pending review can always be written, so it never locks. */
+/** A review that has never been saved is never locked, so it can always be started. */
 export function isReviewLocked(
   review: ReviewMetadata | null,
   access: Access,
   timeZone: string,
 ): boolean {
-  return review?.status === 'complete' && isDateLocked(getReviewDate(review, timeZone), access);
+  return review !== null && isDateLocked(getReviewDate(review, timeZone), access);
 }
 
 /** Leaves out the outcomes that a draft has not named yet. */

@@ -27,6 +27,7 @@ export interface FormDraft<Fields> {
   setFields(changes: Partial<Fields>): void;
   /** Shows the errors and returns true when there are none. */
   validateFields(): boolean;
+  scheduleDraftWrite(): void;
   markSaved(fields: Fields): void;
   discardChanges(): void;
 }
@@ -63,14 +64,19 @@ export function createFormDraft<Fields extends object>(
     );
   }
 
+  function scheduleDraftWrite() {
+    writer.scheduleWrite(key, hasUnsavedChanges() ? getFields() : null);
+  }
+
   return {
     key,
     store,
     getFields,
+    scheduleDraftWrite,
     setFields(changes) {
       const fields = { ...getFields(), ...changes };
       store.setState({ fields, errors: isShowingErrors ? rules.validate(fields) : {} });
-      writer.scheduleWrite(key, hasUnsavedChanges() ? fields : null);
+      scheduleDraftWrite();
     },
     validateFields() {
       isShowingErrors = true;
@@ -81,7 +87,7 @@ export function createFormDraft<Fields extends object>(
     markSaved(fields) {
       savedFields = fields;
       // Text typed while the save was running becomes a new draft.
-      if (hasUnsavedChanges()) writer.scheduleWrite(key, getFields());
+      if (hasUnsavedChanges()) scheduleDraftWrite();
       else writer.cancelWrite(key);
     },
     discardChanges() {

@@ -9,7 +9,7 @@ import {
   type DatabaseMutationOptions,
 } from '../queries/use-database-mutation';
 
-interface FormSubmitOptions<Fields> extends DatabaseMutationOptions<Fields, void> {
+interface FormSubmitOptions<Fields> extends Omit<DatabaseMutationOptions<Fields, void>, 'onError'> {
   onSaved: () => void;
 }
 
@@ -25,13 +25,14 @@ export function useFormSubmit<Fields>(
       await write(sql, fields, now);
       await deleteFormDraft(sql, form.key);
     },
+    onError: form.scheduleDraftWrite,
   });
 
   function submitForm() {
     if (!form.validateFields()) return;
     const fields = form.getFields();
-    // Queues any unwritten draft ahead of the save, so it cannot land after the save has deleted it.
-    void writer.flushWrites();
+    // An unwritten draft must not land after the save has deleted the stored one.
+    writer.cancelWrite(form.key);
     mutate(fields, () => {
       form.markSaved(fields);
       Keyboard.dismiss();

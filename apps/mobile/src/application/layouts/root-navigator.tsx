@@ -7,6 +7,8 @@ import { useColors } from '../../shared/theme/theme';
 import { useEntitlementSync } from '../entitlement-sync';
 import { useEntitlement } from '../queries/entitlement-queries';
 import { useProfile } from '../queries/profile-queries';
+import { useReminderSync } from '../reminder-sync';
+import { WidgetSync } from '../widget-sync';
 
 /** Keeps the splash screen up until the profile and the entitlement are read, so no screen flashes. */
 export function RootNavigator() {
@@ -15,6 +17,7 @@ export function RootNavigator() {
   const entitlement = useEntitlement();
   const isReady = profile !== undefined && entitlement !== undefined;
   useEntitlementSync();
+  useReminderSync();
 
   useEffect(() => void setBackgroundColorAsync(background), [background]);
   useEffect(() => {
@@ -24,6 +27,7 @@ export function RootNavigator() {
   if (!isReady) return null;
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+      <WidgetSync />
       <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
         <Stack.Protected guard={profile !== null}>
           <Stack.Screen name="(journal)" />

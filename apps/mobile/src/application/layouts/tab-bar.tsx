@@ -10,6 +10,9 @@ import { createStylesHook } from '../../shared/theme/theme';
 const TABS: { routeName: string; label: string; icon: IconName }[] = [
   { routeName: 'index', label: 'Today', icon: 'morning' },
   { routeName: 'reviews', label: 'Reviews', icon: 'review' },
+  { routeName: 'learn', label: 'Learn', icon: 'learn' },
+  { routeName: 'horizon', label: 'Horizon', icon: 'horizon' },
+  { routeName: 'profile', label: 'Profile', icon: 'profile' },
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {

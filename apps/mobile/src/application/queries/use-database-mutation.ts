@@ -12,6 +12,8 @@ export interface DatabaseMutationOptions<Input, Result> {
   tables: readonly TableName[];
   /** Runs as one transaction. `now` is the clock's time as an ISO 8601 timestamp. */
   write: (sql: SqlExecutor, input: Input, now: string) => Promise<Result>;
+  /** Runs after the second failure, even if the component has unmounted. */
+  onError?: () => void;
 }
 
 export interface DatabaseMutation<Input, Result> {
@@ -27,6 +29,7 @@ export interface DatabaseMutation<Input, Result> {
 export function useDatabaseMutation<Input = void, Result = void>({
   tables,
   write,
+  onError,
 }: DatabaseMutationOptions<Input, Result>): DatabaseMutation<Input, Result> {
   const { database, clock } = useServices();
   const queryClient = useQueryClient();
@@ -38,6 +41,7 @@ export function useDatabaseMutation<Input = void, Result = void>({
       await invalidateTables(queryClient, tables);
       return result;
     },
+    onError,
     onSettled(_result, _error, input) {
       runningInputs.current = runningInputs.current.filter(
         (runningInput) => runningInput !== input,

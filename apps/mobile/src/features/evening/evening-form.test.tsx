@@ -80,6 +80,14 @@ describe('questions', () => {
     expect(getChoice(RULE_QUESTION, 'Not applicable')).toBeChecked();
   });
 
+  test('the hint links to the Evasion concept', async () => {
+    const app = await openEvening();
+    await pressTab('Avoided');
+    await pressButton('Read about evasion');
+
+    expect(app.getPathname()).toBe('/concept/evasion');
+  });
+
   test('the hint follows the answers', async () => {
     await openEvening();
     await pressTab('Obstacle');

@@ -2,6 +2,7 @@ import { GoalField } from './goal-field';
 import { IfThenFields } from './if-then-fields';
 import { SuggestionList } from './suggestion-list';
 import { CheckInHeader } from '../../application/components/check-in-header';
+import { ConceptQuestion } from '../../application/components/concept-question';
 import { ValuePicker } from '../../application/components/value-picker';
 import { useCurrentTime } from '../../application/current-time';
 import type { FormDraft } from '../../application/forms/form-draft';
@@ -52,6 +53,7 @@ export function MorningForm({ date, entry, form, values, goals, suggestions }: M
       }
     >
       <RestoredDraftNotice form={form} />
+      <ConceptQuestion />
       <FormTextField
         form={form}
         name="outcome"

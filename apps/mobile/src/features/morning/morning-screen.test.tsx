@@ -279,3 +279,11 @@ test('a keystroke re-renders no other field', async () => {
 
   expect(rerenderedLabels).toEqual([OUTCOME]);
 });
+
+test('"Take it into today" shows the question of that concept', async () => {
+  await renderApp({ url: '/concept/evasion' });
+  await pressButton('Take it into today');
+
+  expect(screen.getByText('To act on · Evasion')).toBeVisible();
+  expect(screen.getByLabelText(OUTCOME)).toBeVisible();
+});

@@ -6,7 +6,7 @@ import { isDateLocked } from '../../domain/access';
 import { addDays, type LocalDate } from '../../domain/local-date';
 import { listMorningSuggestions, type MorningSuggestion } from '../../domain/morning-suggestions';
 import { getPeriod, getPreviousPeriod } from '../../domain/period';
-import { getReviewDate } from '../../domain/review';
+import { isReviewLocked } from '../../domain/review';
 
 /** Returns undefined while loading. Text outside the history window is not offered. */
 export function useMorningSuggestions(date: LocalDate): MorningSuggestion[] | undefined {
@@ -18,6 +18,6 @@ export function useMorningSuggestions(date: LocalDate): MorningSuggestion[] | un
 
   return listMorningSuggestions(
     entry && !isDateLocked(entry.date, access) ? entry : null,
-    review && !isDateLocked(getReviewDate(review, timeZone), access) ? review : null,
+    review && !isReviewLocked(review, access, timeZone) ? review : null,
   );
 }

@@ -74,7 +74,7 @@ describe('pending reviews', () => {
   test('include an older draft', async () => {
     await openReviews({ days, reviews: [buildReview('month', '2026-11-01', { status: 'draft' })] });
 
-    expect(queryButton('Monthly · November 2026 · Draft')).toBeVisible();
+    expect(queryButton('Monthly · November 2026 · Draft · Locked')).toBeVisible();
   });
 });
 

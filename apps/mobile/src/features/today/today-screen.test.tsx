@@ -119,3 +119,10 @@ describe('the pending review row', () => {
     expect(queryButton(/Review last week/)).toBeNull();
   });
 });
+
+test.each(['Search', 'History'])('the %s button opens History', async (name) => {
+  const app = await openToday();
+  await pressButton(name);
+
+  expect(app.getPathname()).toBe('/history');
+});

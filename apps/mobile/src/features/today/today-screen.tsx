@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionsSection } from './actions-section';
@@ -10,12 +11,15 @@ import { UnfinishedEveningLink } from './unfinished-evening-link';
 import { useCheckInDays } from './use-check-in-days';
 import { ValuesCard } from './values-card';
 import { ActionControlsProvider } from '../../application/actions/action-controls-provider';
+import { QuoteOfTheDay } from '../../application/components/quote-of-the-day';
+import { StarterRow } from '../../application/components/starter-row';
 import { useCurrentTime } from '../../application/current-time';
 import { useActions } from '../../application/queries/action-queries';
 import { useGoals } from '../../application/queries/goal-queries';
 import { usePendingWeeklyReview } from '../../application/queries/review-queries';
 import { useValues } from '../../application/queries/value-queries';
 import { getRecentActionRange } from '../../domain/goal';
+import { IconButton } from '../../shared/components/icon-button';
 import { Screen } from '../../shared/components/screen';
 import { ScreenTitle } from '../../shared/components/screen-title';
 import { formatDate } from '../../shared/format/date-format';
@@ -41,7 +45,24 @@ function TodayContent() {
   const { currentDay, previousDay, eveningDay } = checkInDays;
   return (
     <Screen>
-      <ScreenTitle overline={formatDate(today, 'weekday')} title={formatDate(today, 'dayMonth')} />
+      <ScreenTitle
+        overline={formatDate(today, 'weekday')}
+        title={formatDate(today, 'dayMonth')}
+        trailing={
+          <>
+            <IconButton
+              icon="search"
+              label="Search"
+              onPress={() => router.navigate('/history?focus=search')}
+            />
+            <IconButton
+              icon="calendar"
+              label="History"
+              onPress={() => router.navigate('/history')}
+            />
+          </>
+        }
+      />
       <View style={styles.checkIns}>
         <MorningCard day={currentDay} eveningDay={eveningDay} values={values} />
         <LinkCardRow>
@@ -50,8 +71,10 @@ function TodayContent() {
         </LinkCardRow>
         {eveningDay !== previousDay && <UnfinishedEveningLink day={previousDay} />}
       </View>
+      <QuoteOfTheDay />
       <ActionsSection recentActions={recentActions} goals={goals} />
       {pendingWeek && <PendingReviewRow week={pendingWeek} />}
+      <StarterRow />
       <LinkCardRow>
         <ValuesCard values={values} />
         <GoalsCard goals={goals} />

@@ -96,3 +96,17 @@ async function findRecordId(
 export function insertDayEntries(sql: SqlExecutor, entries: readonly DayEntry[]): Promise<void> {
   return insertRows(sql, 'days', entries.map(toDayRow));
 }
+
+/** Null deletes the reply. Unlike `saveDayFields`, it never creates an entry. */
+export function saveMentorReply(
+  sql: SqlExecutor,
+  date: LocalDate,
+  reply: string | null,
+  updatedAt: string,
+): Promise<void> {
+  return sql.run('UPDATE days SET mentor_reply = ?, updated_at = ? WHERE date = ?', [
+    reply,
+    updatedAt,
+    date,
+  ]);
+}

@@ -1,10 +1,13 @@
 import { radius } from '@firsthand/design-tokens';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { playHaptic } from '../haptics';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { createStylesHook } from '../theme/theme';
+
+/** Below this width four labels fit on one line only in a smaller font. */
+const COMPACT_WINDOW_WIDTH = 360;
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -20,6 +23,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
 
   function selectSegment(nextValue: Value) {
     playHaptic('selection');
@@ -42,7 +46,7 @@ export function SegmentedControl<Value>({
             <Text
               variant="bodyMedium"
               color={isSelected ? 'text' : 'textSecondary'}
-              style={styles.label}
+              style={[styles.label, isCompact && styles.compactLabel]}
             >
               {segment.label}
             </Text>
@@ -71,5 +75,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  label: { fontSize: 14 },
+  label: { fontSize: 14, paddingHorizontal: 5 },
+  compactLabel: { fontSize: 12 },
 }));

@@ -1,9 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { BottomSheet } from './bottom-sheet';
-import { ButtonRow } from './button-row';
-import { Notice } from './notice';
-import { SaveErrorNotice } from './save-error-notice';
+import { FormSheet } from './form-sheet';
 import { TextField } from './text-field';
 import { useValidatedText, type ValidatedTextOptions } from '../hooks/use-validated-text';
 
@@ -19,39 +16,20 @@ interface TextPromptSheetProps extends ValidatedTextOptions {
   children?: ReactNode;
 }
 
-/** A sheet that asks for one short text. Only Cancel discards what was typed; a stray tap outside does not. */
-export function TextPromptSheet(props: TextPromptSheetProps) {
-  const {
-    title,
-    label,
-    placeholder,
-    initialText = '',
-    limit,
-    submitLabel,
-    hasSaveError,
-    onClose,
-  } = props;
-  const { fieldProps, submitText } = useValidatedText(props);
-  const [isCloseBlocked, setIsCloseBlocked] = useState(false);
-  const isEdited = fieldProps.value !== initialText;
-
+/** A `FormSheet` that asks for one short text. */
+export function TextPromptSheet({
+  label,
+  placeholder,
+  limit,
+  initialText = '',
+  validate,
+  onSubmit,
+  children,
+  ...sheetProps
+}: TextPromptSheetProps) {
+  const { fieldProps, submitText } = useValidatedText({ initialText, validate, onSubmit });
   return (
-    <BottomSheet
-      title={title}
-      onClose={isEdited ? () => setIsCloseBlocked(true) : onClose}
-      footer={
-        <>
-          {isCloseBlocked && isEdited && (
-            <Notice icon="draft" message="This is not saved yet. Cancel discards it." />
-          )}
-          {hasSaveError && <SaveErrorNotice />}
-          <ButtonRow
-            secondary={{ label: 'Cancel', onPress: onClose }}
-            primary={{ label: submitLabel, onPress: submitText }}
-          />
-        </>
-      }
-    >
+    <FormSheet {...sheetProps} isEdited={fieldProps.value !== initialText} onSubmit={submitText}>
       <TextField
         {...fieldProps}
         label={label}
@@ -61,7 +39,7 @@ export function TextPromptSheet(props: TextPromptSheetProps) {
         isSingleParagraph
         isInset
       />
-      {props.children}
-    </BottomSheet>
+      {children}
+    </FormSheet>
   );
 }

@@ -1,5 +1,7 @@
 import type { FollowedRuleAnswer, MiddayStatus } from '../../domain/day-entry';
 
+export const MENTOR_REPLY_LABEL = 'Mentor · Written by AI';
+
 export const MIDDAY_STATUS_LABELS: Record<MiddayStatus, string> = {
   yes: 'On it',
   no: 'Not on it',

@@ -1,13 +1,16 @@
 import { spacing } from '@firsthand/design-tokens';
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { FormDraft } from '../../../application/forms/form-draft';
+import { getConceptPath } from '../../../application/learn-paths';
 import type { DayEntry } from '../../../domain/day-entry';
 import { resolveFollowedRule, type EveningFields } from '../../../domain/evening-form';
 import { getEveningHintKind, type EveningHintKind } from '../../../domain/evening-hint';
 import { Card } from '../../../shared/components/card';
 import { Text } from '../../../shared/components/text';
+import { TextButton } from '../../../shared/components/text-button';
 
 const HINTS: Record<EveningHintKind, string> = {
   finished: 'You finished. Was there something harder that this outcome let you put off?',
@@ -39,8 +42,17 @@ export function HintCard({ form, entry }: HintCardProps) {
         A way in
       </Text>
       <Text variant="proseItalic">{HINTS[hintKind]}</Text>
+      <TextButton
+        label="Read about evasion"
+        align="start"
+        onPress={() => router.navigate(getConceptPath('evasion'))}
+        style={styles.link}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingBottom: spacing.xs },
+  link: { alignSelf: 'flex-start', marginTop: -spacing.xs },
+});

@@ -1,24 +1,30 @@
 import { sizes, spacing } from '@firsthand/design-tokens';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RecentDaysCard } from './recent-days-card';
+import { listSummaryItems } from './summary-items';
 import { CheckInHeader } from '../../../application/components/check-in-header';
 import { SkylineScreen } from '../../../application/components/skyline-screen';
 import { closeScreen } from '../../../application/navigation';
+import { MentorSheet } from '../mentor/mentor-sheet';
+import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useFormDraftKeys } from '../../../application/queries/form-draft-queries';
+import { useProfile } from '../../../application/queries/profile-queries';
 import type { DayEntry } from '../../../domain/day-entry';
 import { isOutcomeOfferedAgain } from '../../../domain/morning-suggestions';
-import { Button } from '../../../shared/components/button';
+import { BlockQuote } from '../../../shared/components/block-quote';
+import { ButtonRow } from '../../../shared/components/button-row';
 import { FocusedHeading } from '../../../shared/components/focused-heading';
 import { ListCard } from '../../../shared/components/list-card';
 import { ListRow } from '../../../shared/components/list-row';
 import { Notice } from '../../../shared/components/notice';
 import { TextButton } from '../../../shared/components/text-button';
 import { Timeline } from '../../../shared/components/timeline';
+import { MENTOR_REPLY_LABEL } from '../../../shared/format/answer-labels';
 import type { EveningDay } from '../evening-day';
-import { RecentDaysCard } from './recent-days-card';
-import { listSummaryItems } from './summary-items';
+import { hasMentorContent } from '../mentor/mentor-request';
 
 interface EveningSummaryProps {
   day: EveningDay;
@@ -40,6 +46,9 @@ export function EveningSummary({
     ({ kind }) => kind === 'evening',
   );
   const activeQuestionCount = day.customQuestions.filter((question) => question.active).length;
+  const { isEntitled } = useAccess();
+  const canAskMentor = useProfile()?.mentorEnabled && isEntitled && hasMentorContent(entry);
+  const [isMentorOpen, setIsMentorOpen] = useState(false);
 
   return (
     <SkylineScreen
@@ -57,7 +66,16 @@ export function EveningSummary({
           </View>
         </>
       }
-      footer={<Button label="Done" onPress={closeScreen} />}
+      footer={
+        <ButtonRow
+          secondary={
+            canAskMentor
+              ? { label: 'Ask mentor', icon: 'mentor', onPress: () => setIsMentorOpen(true) }
+              : undefined
+          }
+          primary={{ label: 'Done', onPress: closeScreen }}
+        />
+      }
     >
       {dateNotice}
       {hasDraft && (
@@ -68,6 +86,7 @@ export function EveningSummary({
         />
       )}
       <Timeline items={listSummaryItems(entry, day)} />
+      {!!entry.mentorReply && <BlockQuote label={MENTOR_REPLY_LABEL} text={entry.mentorReply} />}
       <RecentDaysCard endDate={date} isLatestEvening={isLatestEvening} />
       <ListCard>
         {isLatestEvening && isOutcomeOfferedAgain(entry) && (
@@ -84,6 +103,13 @@ export function EveningSummary({
           onPress={() => router.navigate('/custom-questions')}
         />
       </ListCard>
+      {isMentorOpen && (
+        <MentorSheet
+          entry={entry}
+          valueName={day.valueName}
+          onClose={() => setIsMentorOpen(false)}
+        />
+      )}
     </SkylineScreen>
   );
 }

@@ -1,24 +1,26 @@
 import { sizes, spacing } from '@firsthand/design-tokens';
 import { StyleSheet, View } from 'react-native';
 
+import { useOpenDay } from '../../../application/use-open-day';
 import { DAY_STATUS_LABELS } from '../../../domain/day-status';
 import type { SummaryDay } from '../../../domain/period-summary';
 import { DayStatusIcon } from '../../../shared/components/day-status-icon';
 import { Text } from '../../../shared/components/text';
+import { Touchable } from '../../../shared/components/touchable';
 import { formatDate } from '../../../shared/format/date-format';
 import { joinLabels } from '../../../shared/format/label-format';
 
 /** One date in the summary of a week, a month or a year. */
 export function DayRow({ day: { date, status, outcome } }: { day: SummaryDay }) {
+  const openDay = useOpenDay();
   const outcomeText = outcome === '' ? 'No outcome set' : outcome;
   const statusLabel = DAY_STATUS_LABELS[status];
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={joinLabels(formatDate(date, 'weekdayDayMonth'), outcomeText, statusLabel)}
-      style={styles.row}
-    >
+  const rowProps = {
+    'aria-label': joinLabels(formatDate(date, 'weekdayDayMonth'), outcomeText, statusLabel),
+    style: styles.row,
+  };
+  const content = (
+    <>
       <Text variant="overline" color="textTertiary" style={styles.date}>
         {formatDate(date, 'weekdayShort')} {formatDate(date, 'day')}
       </Text>
@@ -30,7 +32,19 @@ export function DayRow({ day: { date, status, outcome } }: { day: SummaryDay }) 
         {outcomeText ?? statusLabel}
       </Text>
       <DayStatusIcon status={status} />
-    </View>
+    </>
+  );
+
+  if (status === 'future')
+    return (
+      <View {...rowProps} accessible role="group">
+        {content}
+      </View>
+    );
+  return (
+    <Touchable {...rowProps} onPress={() => openDay(date)}>
+      {content}
+    </Touchable>
   );
 }
 

@@ -7,6 +7,7 @@ import { SummaryDetails } from './summary-details';
 import { ValueCounts } from './value-counts';
 import { YearGrid } from './year-grid';
 import { LockedHistoryCard } from '../../../application/components/locked-history-card';
+import { useOpenDay } from '../../../application/use-open-day';
 import type { PeriodSummary } from '../../../domain/period-summary';
 import { BlockQuote } from '../../../shared/components/block-quote';
 import { Card } from '../../../shared/components/card';
@@ -50,12 +51,13 @@ function WeekSummary({ summary }: SummaryProps) {
 }
 
 function MonthOrYearSummary({ summary }: SummaryProps) {
+  const openDay = useOpenDay();
   const { period, statuses, valueCounts } = summary;
   const { strategy, drop } = summary.previousCommitments ?? {};
   return (
     <>
       {period.kind === 'month' ? (
-        <MonthCalendar month={period} statuses={statuses} />
+        <MonthCalendar month={period} statuses={statuses} onSelectDate={openDay} />
       ) : (
         <YearGrid statuses={statuses} />
       )}

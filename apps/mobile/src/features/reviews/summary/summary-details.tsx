@@ -1,5 +1,7 @@
 import { NestedReview } from './nested-review';
 import { WindowedDisclosure } from './windowed-disclosure';
+import { CompletedActionsDisclosure } from '../../../application/components/completed-actions-disclosure';
+import { useCompletedActionCount } from '../../../application/queries/action-queries';
 import type { DayEntry } from '../../../domain/day-entry';
 import type { PeriodSummary } from '../../../domain/period-summary';
 import { listNextOutcomes } from '../../../domain/review';
@@ -15,6 +17,7 @@ import { OutcomeList } from '../outcome-list';
 export function SummaryDetails({ summary }: { summary: PeriodSummary }) {
   const { period, previousCommitments, obstacle, ifThen, avoided, nestedReviews } = summary;
   const plannedOutcomes = previousCommitments ? listNextOutcomes(previousCommitments) : [];
+  const actionCount = useCompletedActionCount(period) ?? 0;
 
   return (
     <ListCard>
@@ -32,6 +35,7 @@ export function SummaryDetails({ summary }: { summary: PeriodSummary }) {
           renderItem={(review) => <NestedReview key={review.id} review={review} />}
         />
       )}
+      {actionCount > 0 && <CompletedActionsDisclosure range={period} totalCount={actionCount} />}
       {obstacle.appeared.totalCount > 0 && (
         <WindowedDisclosure
           title="Obstacle appeared"

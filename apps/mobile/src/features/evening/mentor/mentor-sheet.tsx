@@ -1,0 +1,149 @@
+import { spacing } from '@firsthand/design-tokens';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { MentorConsent } from './mentor-consent';
+import { buildMentorRequest } from './mentor-request';
+import { useMentorRequest } from './use-mentor-request';
+import { useDatabaseMutation } from '../../../application/queries/use-database-mutation';
+import type { DayEntry } from '../../../domain/day-entry';
+import { saveMentorReply } from '../../../infrastructure/database/day-repository';
+import { BottomSheet } from '../../../shared/components/bottom-sheet';
+import { Button } from '../../../shared/components/button';
+import { ButtonRow } from '../../../shared/components/button-row';
+import { EmptyState } from '../../../shared/components/empty-state';
+import { Notice } from '../../../shared/components/notice';
+import { SaveErrorNotice } from '../../../shared/components/save-error-notice';
+import { Text } from '../../../shared/components/text';
+import { MENTOR_REPLY_LABEL } from '../../../shared/format/answer-labels';
+import { useAnnouncement } from '../../../shared/hooks/use-announcement';
+import { useColors } from '../../../shared/theme/theme';
+
+const TITLES = {
+  checkingConnection: '',
+  consent: 'Ask the mentor',
+  waiting: 'Reading your day',
+  replied: MENTOR_REPLY_LABEL,
+  offline: 'Mentor needs a connection',
+  failed: 'The mentor did not answer',
+};
+
+const UNCHANGED_MESSAGE = 'Your day is saved on this phone, unchanged.';
+
+interface MentorSheetProps {
+  entry: DayEntry;
+  valueName: string | null;
+  onClose: () => void;
+}
+
+export function MentorSheet({ entry, valueName, onClose }: MentorSheetProps) {
+  const colors = useColors();
+  const request = buildMentorRequest(entry, valueName);
+  const { state, sendRequest } = useMentorRequest(request);
+  const { status } = state;
+  const title = TITLES[status];
+  useAnnouncement(title);
+  if (status === 'checkingConnection') return null;
+
+  function renderFooter(): ReactNode {
+    switch (state.status) {
+      case 'consent':
+        return (
+          <ButtonRow
+            secondary={{ label: 'Not now', onPress: onClose }}
+            primary={{ label: 'Send this day', onPress: sendRequest }}
+          />
+        );
+      case 'waiting':
+        return <Button label="Cancel" variant="secondary" onPress={onClose} />;
+      case 'replied':
+        return <ReplyFooter entry={entry} reply={state.reply} onClose={onClose} />;
+      default:
+        return (
+          <ButtonRow
+            secondary={{ label: 'Close', onPress: onClose }}
+            primary={{ label: 'Try again', onPress: sendRequest }}
+          />
+        );
+    }
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      isTitleHidden={status !== 'consent'}
+      onClose={onClose}
+      footer={renderFooter()}
+    >
+      {status === 'consent' && <MentorConsent request={request} />}
+      {status === 'waiting' && (
+        <View style={styles.waiting}>
+          <ActivityIndicator aria-label={title} size="large" color={colors.accent} />
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="textSecondary">This usually takes a few seconds.</Text>
+        </View>
+      )}
+      {state.status === 'replied' && (
+        <>
+          <Text role="heading" variant="overline" color="accentText">
+            {title}
+          </Text>
+          <Text variant="prose" selectable>
+            {state.reply}
+          </Text>
+        </>
+      )}
+      {status === 'offline' && (
+        <EmptyState icon="offline" title={title} message={UNCHANGED_MESSAGE} />
+      )}
+      {status === 'failed' && (
+        <EmptyState
+          icon="error"
+          title={title}
+          message={`${UNCHANGED_MESSAGE} Try again now, or later.`}
+        />
+      )}
+    </BottomSheet>
+  );
+}
+
+function ReplyFooter({
+  entry,
+  reply,
+  onClose,
+}: {
+  entry: DayEntry;
+  reply: string;
+  onClose: () => void;
+}) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { mutate, hasError } = useDatabaseMutation({
+    tables: ['days'],
+    write: (sql, text: string, now) => saveMentorReply(sql, entry.date, text, now),
+  });
+  const saveReply = () => mutate(reply, onClose);
+
+  return (
+    <>
+      {isConfirming && <Notice icon="mentor" message="This day already has a reply. Replace it?" />}
+      {hasError && <SaveErrorNotice />}
+      <ButtonRow
+        secondary={{ label: isConfirming ? 'Keep the old one' : 'Discard', onPress: onClose }}
+        primary={
+          isConfirming
+            ? { label: 'Replace', onPress: saveReply }
+            : {
+                label: 'Save to this day',
+                onPress: entry.mentorReply ? () => setIsConfirming(true) : saveReply,
+              }
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xl },
+});

@@ -1,0 +1,32 @@
+import type { paths } from '@firsthand/api-types';
+import { getNetworkStateAsync } from 'expo-network';
+import createClient from 'openapi-fetch';
+
+import type { MentorClient } from './mentor-client';
+
+/** With a null `baseUrl`, as in a build without a server address, every request rejects. */
+export function createHttpMentorClient(
+  baseUrl: string | null,
+  sendRequest: (request: Request) => Promise<Response> = fetch,
+): MentorClient {
+  return {
+    async isOnline() {
+      const { isConnected, isInternetReachable } = await getNetworkStateAsync();
+      return isConnected !== false && isInternetReachable !== false;
+    },
+    async requestReply(body, purchaseProof, signal) {
+      if (!baseUrl) throw new Error('baseUrl of the mentor server is not configured');
+      const { data, response } = await createClient<paths>({ baseUrl, fetch: sendRequest }).POST(
+        '/mentor',
+        {
+          body,
+          headers: { Authorization: `Bearer ${purchaseProof}` },
+          signal,
+        },
+      );
+      if (!data?.reply)
+        throw new Error(`POST /mentor returned status ${response.status} without a reply`);
+      return data.reply;
+    },
+  };
+}
