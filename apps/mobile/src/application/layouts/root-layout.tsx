@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { ColorSchemeProvider } from '../../shared/theme/color-scheme-provider';
 import { FONT_ASSETS } from '../../shared/theme/font-assets';
 import { CurrentTimeProvider } from '../current-time';
 import { RootNavigator } from './root-navigator';
@@ -20,16 +21,18 @@ export function RootLayout() {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <CurrentTimeProvider>
-            <FormDraftWriterProvider>
-              <StatusBar style="auto" />
-              <AppErrorBoundary>
-                <RootNavigator />
-              </AppErrorBoundary>
-            </FormDraftWriterProvider>
-          </CurrentTimeProvider>
-        </QueryClientProvider>
+        <ColorSchemeProvider>
+          <QueryClientProvider client={queryClient}>
+            <CurrentTimeProvider>
+              <FormDraftWriterProvider>
+                <StatusBar style="auto" />
+                <AppErrorBoundary>
+                  <RootNavigator />
+                </AppErrorBoundary>
+              </FormDraftWriterProvider>
+            </CurrentTimeProvider>
+          </QueryClientProvider>
+        </ColorSchemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,8 +1,11 @@
 import { darkColors, lightColors, type Colors } from '@firsthand/design-tokens';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+
+export const ColorsContext = createContext(lightColors);
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return use(ColorsContext);
 }
 
 /** Builds both themes' styles once and returns a hook that picks the current one. */

@@ -8,6 +8,7 @@ import { listSummaryItems } from './summary-items';
 import { CheckInHeader } from '../../../application/components/check-in-header';
 import { SkylineScreen } from '../../../application/components/skyline-screen';
 import { closeScreen } from '../../../application/navigation';
+import { hasMentorContent } from '../mentor/mentor-request';
 import { MentorSheet } from '../mentor/mentor-sheet';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useFormDraftKeys } from '../../../application/queries/form-draft-queries';
@@ -24,7 +25,6 @@ import { TextButton } from '../../../shared/components/text-button';
 import { Timeline } from '../../../shared/components/timeline';
 import { MENTOR_REPLY_LABEL } from '../../../shared/format/answer-labels';
 import type { EveningDay } from '../evening-day';
-import { hasMentorContent } from '../mentor/mentor-request';
 
 interface EveningSummaryProps {
   day: EveningDay;
