@@ -3,14 +3,14 @@ import { REVIEW_COLUMNS, toReview, type ReviewRow } from './review-row';
 import type { SqlExecutor } from './sql-connection';
 import { MAX_DATE, type LocalDate } from '../../domain/local-date';
 import { getSearchResultKey, type CustomAnswerText, type SearchResult } from '../../domain/search';
-import { getStartOfDay } from '../../domain/start-of-day';
 
 export interface SearchCriteria {
   /** From `parseSearchTerms`. */
   terms: readonly string[];
   /** Text that this window locks has no effect on the results. */
   historyStart: LocalDate;
-  timeZone: string;
+  /** The first instant of `historyStart` in the user's time zone. */
+  historyStartTime: Date;
 }
 
 interface SearchPage {
@@ -92,17 +92,17 @@ function listCustomAnswerTexts(sql: SqlExecutor, dates: LocalDate[]): Promise<Cu
 /** The first condition is the negation of `isReviewLocked`; a property test keeps the two equal. */
 async function searchReviews(
   sql: SqlExecutor,
-  { terms, historyStart, timeZone }: SearchCriteria,
+  { terms, historyStart, historyStartTime }: SearchCriteria,
   { cursor, limit }: SearchPage,
 ): Promise<SearchResult[]> {
   const rows = await sql.getAll<ReviewRow>(
     `SELECT ${REVIEW_COLUMNS} FROM reviews
-     WHERE (period_end >= ? OR status = 'draft' OR unixepoch(created_at) * 1000 >= ?)
+     WHERE (period_end >= ? OR unixepoch(created_at) * 1000 >= ?)
        AND (period_end, kind) < (?, ?) AND ${terms.map(() => MATCH_CONDITION).join(' AND ')}
      ORDER BY period_end DESC, kind DESC LIMIT ?`,
     [
       historyStart,
-      getStartOfDay(historyStart, timeZone).getTime(),
+      historyStartTime.getTime(),
       cursor.date,
       cursor.kind,
       ...terms.flatMap(buildMatchPatterns),

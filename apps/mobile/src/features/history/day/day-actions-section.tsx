@@ -1,5 +1,4 @@
 import { getGoalTitle, type Action, type Goal } from '../../../domain/goal';
-import { DayStatusIcon } from '../../../shared/components/day-status-icon';
 import { Icon } from '../../../shared/components/icon';
 import { ListCard } from '../../../shared/components/list-card';
 import { ListRow } from '../../../shared/components/list-row';
@@ -17,22 +16,18 @@ export function DayActionsSection({ actions, goals }: DayActionsSectionProps) {
       <ListCard>
         {actions.map(({ id, text, goalId, done }) => {
           const goalTitle = getGoalTitle(goals, goalId) ?? undefined;
+          const statusLabel = done ? 'Done' : 'Not done';
           return (
             <ListRow
               key={id}
               accessible
               role="group"
-              aria-label={joinLabels(text, goalTitle, done ? 'Done' : 'Not done')}
+              aria-label={joinLabels(text, goalTitle, statusLabel)}
               title={text}
               titleVariant="proseSmall"
               subtitle={goalTitle}
-              trailing={
-                done ? (
-                  <Icon name="check" color="primary" size={20} />
-                ) : (
-                  <DayStatusIcon status="notDone" size={18} color="textTertiary" />
-                )
-              }
+              detail={done ? undefined : statusLabel}
+              trailing={done && <Icon name="check" color="primary" size={20} />}
             />
           );
         })}

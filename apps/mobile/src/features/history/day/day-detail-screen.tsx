@@ -28,6 +28,7 @@ import { Notice } from '../../../shared/components/notice';
 import { Screen } from '../../../shared/components/screen';
 import { ScreenTitle } from '../../../shared/components/screen-title';
 import { TextButton } from '../../../shared/components/text-button';
+import { MENTOR_REPLY_LABEL } from '../../../shared/format/answer-labels';
 import { formatDate } from '../../../shared/format/date-format';
 import { joinLabels } from '../../../shared/format/label-format';
 import { useRetainedRecord } from '../../../shared/hooks/use-retained-record';
@@ -86,7 +87,7 @@ function DayDetail({ requestedDate }: { requestedDate: LocalDate }) {
       <DayCheckIns day={day} goalTitle={getGoalTitle(goals, entry?.goalId ?? null)} />
       {!!entry?.mentorReply && (
         <View>
-          <BlockQuote label="Mentor · Written by AI" text={entry.mentorReply} />
+          <BlockQuote label={MENTOR_REPLY_LABEL} text={entry.mentorReply} />
           <TextButton
             label="Delete this reply"
             color="textSecondary"

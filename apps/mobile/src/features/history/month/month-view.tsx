@@ -56,7 +56,8 @@ export function MonthView({ records, values }: MonthViewProps) {
         <Card variant="dashed">
           <Text color="textSecondary">
             No days written in {monthName}.
-            {!isDateLocked(month.end, access) && ' Tap a date to fill it in.'}
+            {!isDateLocked(month.end, access) &&
+              ' Each day you write appears here. Tap a date to fill it in.'}
           </Text>
         </Card>
       )}

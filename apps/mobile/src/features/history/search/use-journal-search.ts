@@ -4,6 +4,7 @@ import { useCurrentTime } from '../../../application/current-time';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { usePagedDatabaseQuery } from '../../../application/queries/use-database-query';
 import { parseSearchTerms, type SearchResult } from '../../../domain/search';
+import { getStartOfDay } from '../../../domain/start-of-day';
 import { searchJournal } from '../../../infrastructure/database/search-repository';
 import { useRetainedRecord } from '../../../shared/hooks/use-retained-record';
 
@@ -24,7 +25,11 @@ export function useJournalSearch(query: string): {
   const { historyStart } = useAccess();
   const { timeZone } = useCurrentTime();
   const terms = useMemo(() => parseSearchTerms(query), [query]);
-  const criteria = { terms, historyStart, timeZone };
+  const historyStartTime = useMemo(
+    () => getStartOfDay(historyStart, timeZone),
+    [historyStart, timeZone],
+  );
+  const criteria = { terms, historyStart, historyStartTime };
   const { items, hasNextPage, loadNextPage } = usePagedDatabaseQuery<SearchResult>({
     key: ['search', criteria],
     tables: ['days', 'custom_answers', 'reviews'],
