@@ -37,6 +37,11 @@ test('profile: a subscriber, then a lapse', async ({ app, page }) => {
   await expect(app.getText('Paused without Plus')).toBeVisible();
   await captureState(page, 'profile-lapsed');
 
+  await app.changeDevSettings({ isNotificationPermissionGranted: false });
+  await app.setTime('2027-01-12T10:00:00Z');
+  await expect(app.getText(/paused until notifications are allowed$/)).toBeVisible();
+  await captureState(page, 'profile-permission-revoked');
+
   await app.changeDevSettings({ ownedPlan: 'year' });
   await app.tapButton('Restore purchases');
   await expect(app.getText('Purchase restored')).toBeVisible();
@@ -68,7 +73,14 @@ test('the recovery screen', async ({ app, page }) => {
   await app.openPath('/profile', { seed: 'empty' });
   await expect(app.getText('Your atlas')).toBeVisible();
   // Formatting the reminder's time then throws during a render.
-  await page.evaluate(() => delete Intl.DateTimeFormat);
+  await page.evaluate(() => {
+    Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+      construct(DateTimeFormat, [locale, options]) {
+        if (options?.hour && !options.day) throw new Error('Time formatting failed');
+        return new DateTimeFormat(locale, options);
+      },
+    });
+  });
   await app.getControl('switch', 'Morning reminder').tap();
   await expect(app.getText('Something went wrong')).toBeVisible();
   await captureState(page, 'crash-recovery');

@@ -6,7 +6,7 @@ import { getOwnedPlan, isSubscriptionPlan } from '../../domain/entitlement';
 import { Icon } from '../../shared/components/icon';
 import { ListCard } from '../../shared/components/list-card';
 import { ListRow } from '../../shared/components/list-row';
-import { Section } from '../../shared/components/section';
+import { SettingsSection } from '../../shared/components/settings-section';
 import { formatPlanStatus, PLAN_LABELS } from '../../shared/format/plan-format';
 import { useCurrentTime } from '../current-time';
 import { getPaywallPath } from '../navigation';
@@ -22,7 +22,7 @@ export function SubscriptionSection() {
   const hasSubscription = isSubscriptionPlan(ownedPlan) || !!entitlement?.renewingPlan;
 
   return (
-    <Section title="Your plan">
+    <SettingsSection title="Your plan">
       <RenewalWarning />
       <ListCard>
         <ListRow
@@ -54,6 +54,6 @@ export function SubscriptionSection() {
         />
       </ListCard>
       {status !== 'idle' && <BillingStatusNotice status={status} />}
-    </Section>
+    </SettingsSection>
   );
 }

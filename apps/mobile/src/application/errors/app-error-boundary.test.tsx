@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { openProfile } from '../../../test/profile-helpers';
 import { pressButton } from '../../../test/user-actions';
+import { TAB_ROLE } from '../../shared/components/tab-role';
 
 const RENDER_ERROR = new TypeError('DateTimePicker failed to render');
 
@@ -32,5 +33,5 @@ test('the recovery screen leads back to the journal', async () => {
   expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
   await pressButton('Retry');
 
-  expect(screen.getByRole('tab', { name: 'Today' })).toBeVisible();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Today' })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { DeepLinkBoundary } from './deep-link-boundary';
 import { useReminderTaps } from '../use-reminder-taps';
 
 /** These screens have a close button instead of a back button, and rise from the bottom. */
@@ -17,6 +18,9 @@ export function JournalLayout() {
         headerShown: false,
         animation: MODAL_ROUTE_NAMES.includes(route.name) ? 'slide_from_bottom' : 'default',
       })}
+      screenLayout={({ route, children }) => (
+        <DeepLinkBoundary routeName={route.name}>{children}</DeepLinkBoundary>
+      )}
     />
   );
 }

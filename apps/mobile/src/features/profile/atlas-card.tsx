@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { AtlasGlobe, GLOBE_SIZE } from './atlas-globe';
+import { useDisplayVariant } from './use-display-variant';
 import type { JournalCounts } from '../../domain/journal-counts';
 import { getLeadingValue, type ValueWithUsage } from '../../domain/value';
 import { HeroCard } from '../../shared/components/hero-card';
@@ -17,7 +18,7 @@ const COUNT_LINKS = [
   { countKey: 'reviewCount', singular: 'review', plural: 'reviews', path: '/reviews' },
 ] as const;
 
-/** Above this, four counts in the display size do not fit one row on a small phone. */
+/** Above this, four counts in the display size do not fit one row. */
 const MAX_DISPLAY_COUNT = 999;
 
 interface AtlasCardProps {
@@ -27,10 +28,10 @@ interface AtlasCardProps {
 
 export function AtlasCard({ counts, values }: AtlasCardProps) {
   const leadingValue = getLeadingValue(values);
-  const countVariant = counts.entryCount > MAX_DISPLAY_COUNT ? 'title' : 'display';
+  const countVariant = useDisplayVariant(counts.entryCount > MAX_DISPLAY_COUNT);
 
   return (
-    <HeroCard>
+    <HeroCard style={styles.card}>
       <AtlasGlobe />
       <View style={styles.headline}>
         <Text variant="overline" color="heroLabel">
@@ -64,10 +65,11 @@ export function AtlasCard({ counts, values }: AtlasCardProps) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.md },
   // Reserves the globe's corner, so that no text crosses it.
   headline: {
     gap: spacing.xs,
-    minHeight: GLOBE_SIZE - spacing.xl - spacing.sm,
+    minHeight: GLOBE_SIZE - spacing.xl - spacing.md,
     marginRight: GLOBE_SIZE - spacing.xl,
   },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

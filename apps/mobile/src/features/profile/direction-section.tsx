@@ -5,7 +5,7 @@ import { LifespanSheet } from '../../application/components/lifespan-sheet';
 import type { Profile } from '../../domain/profile';
 import { ListCard } from '../../shared/components/list-card';
 import { ListRow } from '../../shared/components/list-row';
-import { Section } from '../../shared/components/section';
+import { SettingsSection } from '../../shared/components/settings-section';
 import { formatDate } from '../../shared/format/date-format';
 import { joinLabels } from '../../shared/format/label-format';
 import { formatCount } from '../../shared/format/number-format';
@@ -15,7 +15,7 @@ export function DirectionSection({ profile }: { profile: Profile }) {
   const { birthDate, lifespanYears } = profile;
 
   return (
-    <Section title="Your direction">
+    <SettingsSection title="Your direction">
       <ListCard>
         <ListRow icon="value" title="Values" onPress={() => router.navigate('/values')} />
         <ListRow icon="goal" title="Goals" onPress={() => router.navigate('/goals')} />
@@ -30,6 +30,6 @@ export function DirectionSection({ profile }: { profile: Profile }) {
         />
       </ListCard>
       {isSheetOpen && <LifespanSheet profile={profile} onClose={() => setIsSheetOpen(false)} />}
-    </Section>
+    </SettingsSection>
   );
 }

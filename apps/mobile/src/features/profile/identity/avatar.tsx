@@ -17,6 +17,7 @@ export function Avatar({ avatarKey }: { avatarKey: AvatarKey }) {
         <Circle {...disc} fill={heroAccent} />
         <Path d={silhouettePath} fill={skylineColors.evening.frontRow} fillRule="evenodd" />
         <Path d={strokePath} fill="none" stroke={heroAccent} strokeWidth={1.2} opacity={0.85} />
+        <Circle cx={50} cy={50} r={50} fill="none" stroke={coverColors[color]} strokeWidth={5} />
       </Svg>
     </View>
   );

@@ -11,6 +11,7 @@ import { getTextLength } from '../../../domain/text';
 import { IconButton } from '../../../shared/components/icon-button';
 import { Text } from '../../../shared/components/text';
 import { formatDate } from '../../../shared/format/date-format';
+import { useDisplayVariant } from '../use-display-variant';
 
 /** A longer name does not fit beside the avatar in the display size. */
 const MAX_DISPLAY_NAME_LENGTH = 12;
@@ -19,6 +20,7 @@ export function ProfileHeader({ profile }: { profile: Profile }) {
   const { timeZone } = useCurrentTime();
   const [isEditing, setIsEditing] = useState(false);
   const name = profile.name || 'Your journal';
+  const nameVariant = useDisplayVariant(getTextLength(name) > MAX_DISPLAY_NAME_LENGTH);
   const startDate = getLocalTime(new Date(profile.createdAt), timeZone).date;
 
   return (
@@ -30,10 +32,7 @@ export function ProfileHeader({ profile }: { profile: Profile }) {
         <Text variant="overline" color="accentText">
           Since {formatDate(startDate, 'monthYear')}
         </Text>
-        <Text
-          role="heading"
-          variant={getTextLength(name) > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
-        >
+        <Text role="heading" variant={nameVariant}>
           {name}
         </Text>
       </View>
@@ -44,7 +43,7 @@ export function ProfileHeader({ profile }: { profile: Profile }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  avatar: { width: 56, marginRight: spacing.md },
-  text: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  avatar: { width: 56 },
+  text: { flex: 1, gap: 2 },
 });

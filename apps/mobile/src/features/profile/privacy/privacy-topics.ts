@@ -9,7 +9,7 @@ export const PRIVACY_TOPICS: { icon: IconName; title: string; text: string }[] =
   {
     icon: 'mentor',
     title: 'The mentor',
-    text: 'It is off until you turn it on. When you ask, you first see everything that will be sent. That one day then goes through our server to an AI service, which writes the reply. Our server keeps neither the day nor the reply. It checks your purchase with the store and counts that day’s requests.',
+    text: 'It is off until you turn it on. When you ask, you first see everything that will be sent. That one day then goes through our server to an AI service, which writes the reply. Our server keeps neither the day nor the reply. It checks your purchase with the store and counts your requests, for a daily limit.',
   },
   {
     icon: 'clock',
