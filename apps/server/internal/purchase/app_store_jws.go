@@ -36,6 +36,14 @@ type transactionClaims struct {
 	RevocationDate        *int64 `json:"revocationDate"`
 }
 
+// getSigningTime falls back to the current time without signedDate, as Apple's library does.
+func (c transactionClaims) getSigningTime() time.Time {
+	if c.SignedDate == 0 {
+		return time.Now()
+	}
+	return time.UnixMilli(c.SignedDate)
+}
+
 // verifyTransactionJWS checks the signature and certificate chain of jws and returns its payload.
 // rootFingerprint is the hexadecimal SHA-256 of the only trusted root certificate.
 func verifyTransactionJWS(jws, rootFingerprint string) (transactionClaims, error) {
@@ -46,8 +54,7 @@ func verifyTransactionJWS(jws, rootFingerprint string) (transactionClaims, error
 			return nil, err
 		}
 		// A lifetime purchase outlives its leaf certificate, so validity is checked at signedDate.
-		signedAt := time.UnixMilli(claims.SignedDate)
-		if err := verifyCertificateChain(chain, rootFingerprint, signedAt); err != nil {
+		if err := verifyCertificateChain(chain, rootFingerprint, claims.getSigningTime()); err != nil {
 			return nil, err
 		}
 		return chain[0].PublicKey, nil
