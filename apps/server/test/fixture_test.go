@@ -51,7 +51,7 @@ type testServer struct {
 
 // newFixture empties the database and sets the clock to 2027-03-09T23:00Z.
 func newFixture(t *testing.T) *fixture {
-	dropTables(t)
+	dropSchemaObjects(t)
 	f := &fixture{
 		appStore:   fakestore.StartAppStore(t),
 		googlePlay: fakestore.StartGooglePlay(t),

@@ -77,7 +77,7 @@ func TestShutdownDrainsRequestInFlight(t *testing.T) {
 }
 
 func TestReplicasCanMigrateConcurrently(t *testing.T) {
-	dropTables(t)
+	dropSchemaObjects(t)
 
 	var group errgroup.Group
 	for range 2 {

@@ -59,8 +59,9 @@ func queryColumn[T any](t *testing.T, statement string, args ...any) []T {
 	return values
 }
 
-func dropTables(t *testing.T) {
+func dropSchemaObjects(t *testing.T) {
 	queryColumn[any](t, "DROP TABLE IF EXISTS request_counts, goose_db_version")
+	queryColumn[any](t, "DROP FUNCTION IF EXISTS increment_request_counts")
 }
 
 // dumpTables returns every row of every table as XML.

@@ -2,6 +2,7 @@ package test
 
 import (
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -226,6 +227,6 @@ func TestCleanupKeepsOnlyTheCurrentDay(t *testing.T) {
 
 	require.Eventually(t, func() bool {
 		dates := queryColumn[string](t, "SELECT DISTINCT to_char(utc_date, 'YYYY-MM-DD') FROM request_counts")
-		return len(dates) == 1 && dates[0] == "2027-03-10"
+		return slices.Equal(dates, []string{"2027-03-10"})
 	}, 30*time.Second, 20*time.Millisecond)
 }

@@ -10,19 +10,19 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"firsthand/server/internal/purchase"
 )
 
 const (
-	incrementCountSQL = `
-		INSERT INTO request_counts (utc_date, counter_key, request_count) VALUES ($1, $2, 1)
-		ON CONFLICT (utc_date, counter_key) DO UPDATE
-		SET request_count = request_counts.request_count + 1
-		WHERE request_counts.request_count < $3`
-	decrementCountSQL = `
+	sandboxKey = "sandbox"
+	globalKey  = "global"
+)
+
+const (
+	incrementCountsSQL = `SELECT increment_request_counts($1, $2, $3)`
+	decrementCountSQL  = `
 		UPDATE request_counts SET request_count = request_count - 1
 		WHERE utc_date = $1 AND counter_key = $2`
 	deleteExpiredCountsSQL = `DELETE FROM request_counts WHERE utc_date < $1`
@@ -67,12 +67,6 @@ type Reservation struct {
 	purchaseKey string
 }
 
-type counter struct {
-	scope string
-	key   string
-	limit int32
-}
-
 // ReserveRequest increments every counter that applies to activePurchase.
 // If one is at its limit, it increments none and returns an *ExceededError.
 func (l *Limiter) ReserveRequest(ctx context.Context, activePurchase purchase.Purchase) (Reservation, error) {
@@ -80,30 +74,20 @@ func (l *Limiter) ReserveRequest(ctx context.Context, activePurchase purchase.Pu
 	utcDate := getUTCDate(now)
 	purchaseKey := l.hashPurchaseID(utcDate, activePurchase.ID)
 
-	// Every transaction locks its rows in this order, which rules out a deadlock.
-	counters := []counter{{scope: "purchase", key: purchaseKey, limit: l.Limits.Purchase}}
+	// Every request locks its rows in this order, which rules out a deadlock.
+	keys, limits := []string{purchaseKey}, []int32{l.Limits.Purchase}
 	if activePurchase.IsSandbox {
-		counters = append(counters, counter{scope: "sandbox", key: "sandbox", limit: l.Limits.Sandbox})
+		keys, limits = append(keys, sandboxKey), append(limits, l.Limits.Sandbox)
 	}
-	counters = append(counters, counter{scope: "global", key: "global", limit: l.Limits.Global})
+	keys, limits = append(keys, globalKey), append(limits, l.Limits.Global)
 
-	err := pgx.BeginFunc(ctx, l.Pool, func(tx pgx.Tx) error {
-		for _, counter := range counters {
-			result, err := tx.Exec(ctx, incrementCountSQL, utcDate, counter.key, counter.limit)
-			if err != nil {
-				return err
-			}
-			if result.RowsAffected() == 0 {
-				return &ExceededError{Scope: counter.scope, RetryAfter: utcDate.AddDate(0, 0, 1).Sub(now)}
-			}
-		}
-		return nil
-	})
-	if exceededErr, ok := errors.AsType[*ExceededError](err); ok {
-		return Reservation{}, exceededErr
-	}
-	if err != nil {
+	var exhaustedKey *string
+	if err := l.Pool.QueryRow(ctx, incrementCountsSQL, utcDate, keys, limits).Scan(&exhaustedKey); err != nil {
 		return Reservation{}, wrapDatabaseError(err)
+	}
+	if exhaustedKey != nil {
+		retryAfter := utcDate.AddDate(0, 0, 1).Sub(now)
+		return Reservation{}, &ExceededError{Scope: getScope(*exhaustedKey), RetryAfter: retryAfter}
 	}
 	return Reservation{utcDate: utcDate, purchaseKey: purchaseKey}, nil
 }
@@ -131,6 +115,13 @@ func (l *Limiter) hashPurchaseID(utcDate time.Time, purchaseID string) string {
 	mac := hmac.New(sha256.New, l.HashSecret)
 	mac.Write([]byte(utcDate.Format(time.DateOnly) + ":" + purchaseID))
 	return hex.EncodeToString(mac.Sum(nil))
+}
+
+func getScope(counterKey string) string {
+	if counterKey == sandboxKey || counterKey == globalKey {
+		return counterKey
+	}
+	return "purchase"
 }
 
 func getUTCDate(instant time.Time) time.Time {
