@@ -8,7 +8,13 @@ import { EXPORT_V1_TEXT, IMPORTED_SETTINGS } from '../../../../test/export-files
 import { renderApp, setAppState } from '../../../../test/render-app';
 import { createTemporaryPath } from '../../../../test/temporary-path';
 import { createTestDatabase } from '../../../../test/test-database';
-import { fillField, goBack, pressButton, pressTab } from '../../../../test/user-actions';
+import {
+  advanceTime,
+  fillField,
+  goBack,
+  pressButton,
+  pressTab,
+} from '../../../../test/user-actions';
 import { findEntitlement } from '../../../infrastructure/database/entitlement-repository';
 import {
   hasJournalRecords,
@@ -105,7 +111,7 @@ describe('import', () => {
     await chooseFile(app, EXPORT_V1_TEXT, 'Import a journal');
     await pressButton('Import journal');
 
-    expect(screen.getByText('Send the competition boards')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Send the competition boards/ })).toBeOnTheScreen();
     expect((await app.database.read(readJournal)).profile).toMatchObject(IMPORTED_SETTINGS);
   });
 
@@ -149,7 +155,7 @@ describe('import', () => {
     await importFixture(app);
     await pressButton('Open Today');
 
-    expect(screen.getByText('Send the competition boards')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Send the competition boards/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 });
@@ -193,6 +199,33 @@ describe('Delete all', () => {
     await deleteAllData();
 
     expect(app.journalFiles.cachedFileNames.size).toBe(0);
+  });
+
+  test('it cancels reminders', async () => {
+    const profile = { reminders: { morning: '07:00', evening: null } };
+    const { reminders } = await openProfile({ journal: { profile } });
+    expect(reminders.schedule.morning).toBe('07:00');
+
+    await deleteAllData();
+
+    expect(reminders.schedule.morning).toBeNull();
+  });
+
+  test('it clears the widgets', async () => {
+    const { widgets } = await openProfile();
+    await deleteAllData();
+    await advanceTime(1000);
+
+    expect(widgets.snapshots.at(-1)).toBeNull();
+  });
+
+  test('cancelling after a failure that followed the commit shows onboarding', async () => {
+    const app = await openProfile();
+    app.database.vacuum = () => Promise.reject(new Error('disk I/O error'));
+    await deleteAllData();
+    await pressButton('Cancel');
+
+    expect(app.getPathname()).toBe('/onboarding');
   });
 
   test('a purchase survives it', async () => {

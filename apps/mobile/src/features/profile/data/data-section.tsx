@@ -1,7 +1,5 @@
-import { spacing } from '@firsthand/design-tokens';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { DeleteAllSheet } from './delete-all-sheet';
 import { ImportSheet } from '../../../application/journal-data/import-sheet';
@@ -9,7 +7,7 @@ import { useJournalExport } from '../../../application/journal-data/use-journal-
 import { ListCard } from '../../../shared/components/list-card';
 import { ListRow } from '../../../shared/components/list-row';
 import { Notice } from '../../../shared/components/notice';
-import { Text } from '../../../shared/components/text';
+import { SettingsSection } from '../../../shared/components/settings-section';
 
 export function DataSection() {
   const journalNavigation = useNavigation('/(journal)');
@@ -23,10 +21,7 @@ export function DataSection() {
   }
 
   return (
-    <View style={styles.section}>
-      <Text role="heading" variant="overline" color="textTertiary">
-        Your data
-      </Text>
+    <SettingsSection title="Your data">
       {!!exportError && <Notice variant="error" message={exportError} />}
       <ListCard>
         <ListRow
@@ -50,8 +45,6 @@ export function DataSection() {
       </ListCard>
       {openSheet === 'import' && <ImportSheet onCancel={closeSheet} onFinish={remountTabs} />}
       {openSheet === 'delete' && <DeleteAllSheet onCancel={closeSheet} />}
-    </View>
+    </SettingsSection>
   );
 }
-
-const styles = StyleSheet.create({ section: { gap: spacing.sm } });
