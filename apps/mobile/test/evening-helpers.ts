@@ -19,6 +19,15 @@ export const MORNING = {
   ifThen: 'If I reopen the stair, then I send what I have.',
 };
 
+export const EVENING = {
+  evDone: 'partly',
+  obstacleAppeared: true,
+  followedRule: 'no',
+  workDone: 'Drew the plans',
+  result: 'Nine sheets',
+  avoided: 'Their answer',
+};
+
 /** Opens Evening for a subscriber at 21:00. `day` adds to today's morning; `journal` replaces records. */
 export function openEvening({ day, journal, ...options } = {}) {
   return renderApp({

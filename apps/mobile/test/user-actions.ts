@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { TAB_ROLE } from '../src/shared/components/tab-role';
+
 /** Enough for the longest chain of a render, a read and another render. */
 const FLUSH_ROUND_COUNT = 8;
 
@@ -30,7 +32,7 @@ export function pressRadio(name) {
 }
 
 export function pressTab(name) {
-  return pressElement(screen.getByRole('tab', { name }));
+  return pressElement(screen.getByRole(TAB_ROLE, { name }));
 }
 
 export function fillField(label, text) {

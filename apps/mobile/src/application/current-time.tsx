@@ -4,6 +4,7 @@ import { useServices } from './services';
 import type { LocalDate } from '../domain/local-date';
 import { getLocalTime } from '../domain/local-time';
 import { useAppStateListener } from '../shared/hooks/use-app-state-listener';
+import { useDeepLinkListener } from '../shared/hooks/use-deep-link-listener';
 
 const MINUTE_MS = 60_000;
 
@@ -23,6 +24,8 @@ export function CurrentTimeProvider({ children }: { children: ReactNode }) {
   useAppStateListener((status) => {
     if (status === 'active') setNow(clock.getNow());
   });
+  // A widget's link arrives before the foreground event, and its check-in must open on today.
+  useDeepLinkListener(() => setNow(clock.getNow()));
   useEffect(() => {
     const timer = setTimeout(() => setNow(clock.getNow()), MINUTE_MS - (now.getTime() % MINUTE_MS));
     return () => clearTimeout(timer);

@@ -19,6 +19,11 @@ export function getCheckInPath(dayPart: DayPart, date: LocalDate): string {
   return `/${dayPart}?date=${date}`;
 }
 
+/** Opens the form even where the check-in is saved and would open on its summary. */
+export function getCheckInEditPath(dayPart: DayPart, date: LocalDate): string {
+  return `${getCheckInPath(dayPart, date)}&view=form`;
+}
+
 export function getReviewPath({ kind, start }: Pick<Period, 'kind' | 'start'>): string {
   return `/review/${kind}/${start}`;
 }

@@ -15,17 +15,11 @@ import { useGoals } from '../queries/goal-queries';
 
 type OpenSheet = { kind: 'add'; goalId?: string } | { kind: 'edit'; action: Action };
 
-interface ActionControlsProviderProps {
-  /** True on a tab, where the tab bar already covers the bottom safe area. */
-  isAboveTabBar?: boolean;
-  children: ReactNode;
-}
-
 /**
  * Wraps a screen that lists actions, and owns their sheets and the Undo snackbar. These stay
  * mounted while `children` reloads at midnight, so typed text is kept.
  */
-export function ActionControlsProvider({ isAboveTabBar, children }: ActionControlsProviderProps) {
+export function ActionControlsProvider({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const goals = useGoals();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -43,7 +37,7 @@ export function ActionControlsProvider({ isAboveTabBar, children }: ActionContro
       <View style={styles.screen}>
         {children}
         {restorableCount > 0 && (
-          <View style={[styles.overlay, { bottom: isAboveTabBar ? 0 : insets.bottom }]}>
+          <View style={[styles.overlay, { bottom: insets.bottom }]}>
             {hasUndoError && <SaveErrorNotice />}
             <Snackbar
               message={`${restorableCount === 1 ? 'Action' : formatCount(restorableCount, 'action')} removed`}

@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '../../shared/components/icon';
+import { TAB_ROLE } from '../../shared/components/tab-role';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
 import { createStylesHook } from '../../shared/theme/theme';
@@ -25,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}
             style={styles.tab}

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { useEveningDay } from './evening-day';
@@ -8,6 +9,8 @@ import type { LocalDate } from '../../domain/local-date';
 import { DoubleTapGuard } from '../../shared/components/double-tap-guard';
 import { Screen } from '../../shared/components/screen';
 
+type EveningView = 'form' | 'summary' | 'summaryAfterSave';
+
 interface EveningCheckInProps {
   date: LocalDate;
   /** False for a past day, whose next morning has already come. */
@@ -15,10 +18,11 @@ interface EveningCheckInProps {
   dateNotice: ReactNode;
 }
 
-/** Opens on the summary when the evening is saved, and otherwise on the form. */
+/** Opens on the summary when the evening is saved, unless the route asks for the form. */
 export function EveningCheckIn({ date, isLatestEvening, dateNotice }: EveningCheckInProps) {
   const day = useEveningDay(date);
-  const [view, setView] = useState<'form' | 'summary' | 'summaryAfterSave'>();
+  const isFormRequested = useLocalSearchParams().view === 'form';
+  const [view, setView] = useState<EveningView | null>(isFormRequested ? 'form' : null);
   if (day && !view) setView(isEveningSaved(day.entry, day.customAnswers) ? 'summary' : 'form');
   if (!day || !view) return <Screen />;
 

@@ -22,10 +22,11 @@ import {
   pressTab,
 } from '../../../test/user-actions';
 import { listCustomAnswers } from '../../infrastructure/database/custom-answer-repository';
+import { TAB_ROLE } from '../../shared/components/tab-role';
 
 const QUESTION = { id: 'q1', text: 'What did you enjoy?', active: true, order: 0 };
 
-const getStepTab = (name) => screen.getByRole('tab', { name });
+const getStepTab = (name) => screen.getByRole(TAB_ROLE, { name });
 
 describe('questions', () => {
   test("the first quotes the morning's outcome, value and midday answer", async () => {
@@ -145,7 +146,7 @@ describe('steps', () => {
   test('there is no Yours step without an active question', async () => {
     await openEvening({ journal: { customQuestions: [{ ...QUESTION, active: false }] } });
 
-    expect(screen.queryByRole('tab', { name: 'Yours' })).toBeNull();
+    expect(screen.queryByRole(TAB_ROLE, { name: 'Yours' })).toBeNull();
   });
 
   test('a draft is restored on the step where it was left', async () => {

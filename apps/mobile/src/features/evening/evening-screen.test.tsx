@@ -1,17 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDay } from '../../../test/builders';
-import { MORNING, openEvening, readEntry, TODAY, YESTERDAY } from '../../../test/evening-helpers';
+import {
+  EVENING,
+  MORNING,
+  openEvening,
+  readEntry,
+  TODAY,
+  YESTERDAY,
+} from '../../../test/evening-helpers';
 import { advanceTime, fillField, pressButton, pressRadio } from '../../../test/user-actions';
 
-const EVENING = {
-  evDone: 'partly',
-  obstacleAppeared: true,
-  followedRule: 'no',
-  workDone: 'Drew the plans',
-  result: 'Nine sheets',
-  avoided: 'Their answer',
-};
 const AFTER_MIDNIGHT = { now: `${TODAY}T00:20:00Z`, journal: { days: [buildDay(YESTERDAY)] } };
 
 describe('summary', () => {
@@ -83,6 +82,13 @@ describe('editing a saved evening', () => {
     await pressButton('Save');
 
     expect(await readEntry(app)).toMatchObject({ ...EVENING, evDone: 'yes' });
+  });
+
+  test("opens the form directly from the day's detail", async () => {
+    await openEvening({ url: `/day/${TODAY}`, day: EVENING });
+    await pressButton('Edit evening');
+
+    expect(screen.getByRole('radio', { name: 'Partly' })).toBeChecked();
   });
 
   test('offers unsaved changes from the summary', async () => {

@@ -9,11 +9,8 @@ import {
   countActionsByGoal,
   listActionsByGoal,
 } from '../../infrastructure/database/action-repository';
-import {
-  countDaysByGoal,
-  deleteGoal,
-  listDayEntriesByGoal,
-} from '../../infrastructure/database/goal-repository';
+import { listServingDayEntries } from '../../infrastructure/database/day-repository';
+import { countDaysByGoal, deleteGoal } from '../../infrastructure/database/goal-repository';
 
 /** The three lists of a goal's detail: its days, and its actions by `done`. */
 export type GoalSection = 'days' | 'completed' | 'unfinished';
@@ -39,7 +36,7 @@ export function useGoalRecords(goalId: string) {
       key: ['goalDays', goalId],
       tables: ['days'],
       readPage: (sql, lastDay, limit) =>
-        listDayEntriesByGoal(sql, goalId, { before: lastDay?.date, limit }),
+        listServingDayEntries(sql, { goalId }, { before: lastDay?.date, limit }),
     }),
     completed: useGoalActions(goalId, true),
     unfinished: useGoalActions(goalId, false),

@@ -9,6 +9,7 @@ import {
   getDimFramework,
 } from '../../infrastructure/content/content-library';
 import { findProfile } from '../../infrastructure/database/profile-repository';
+import { TAB_ROLE } from '../../shared/components/tab-role';
 
 const TODAY = '2027-01-12';
 const SEARCH_LABEL = 'Search 86 concepts';
@@ -169,7 +170,7 @@ describe('a comparison', () => {
   ])('opens on %s', async (_name, id, expectedMode) => {
     await openComparison(id);
 
-    expect(screen.getByRole('tab', { name: expectedMode })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: expectedMode })).toBeSelected();
   });
 
   test('shows the note of the selected mode', async () => {

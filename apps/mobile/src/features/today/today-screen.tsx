@@ -26,7 +26,7 @@ import { formatDate } from '../../shared/format/date-format';
 
 export function TodayScreen() {
   return (
-    <ActionControlsProvider isAboveTabBar>
+    <ActionControlsProvider>
       <TodayContent />
     </ActionControlsProvider>
   );

@@ -8,7 +8,7 @@ import type { DateRange } from '../../domain/local-date';
 import type { Value } from '../../domain/value';
 import {
   countDaysByValue,
-  listDayEntriesByValue,
+  listServingDayEntries,
 } from '../../infrastructure/database/day-repository';
 import { deleteValue, saveValue } from '../../infrastructure/database/value-repository';
 
@@ -17,7 +17,7 @@ export function useServedDays(valueId: string) {
     key: ['servedDays', valueId],
     tables: ['days'],
     readPage: (sql, lastDay, limit) =>
-      listDayEntriesByValue(sql, valueId, { before: lastDay?.date, limit }),
+      listServingDayEntries(sql, { valueId }, { before: lastDay?.date, limit }),
   });
 }
 

@@ -2,7 +2,7 @@ import {
   countDaysByValue,
   findDayEntry,
   listDayEntries,
-  listDayEntriesByValue,
+  listServingDayEntries,
   listDayMetrics,
   saveDayFields,
   saveMorningAnswers,
@@ -93,7 +93,7 @@ describe('reading a year of entries', () => {
 
   test("pages a value's days, newest first, from before a date", async () => {
     const page = await database.read((sql) =>
-      listDayEntriesByValue(sql, 'craft', { before: '2026-03-02', limit: 2 }),
+      listServingDayEntries(sql, { valueId: 'craft' }, { before: '2026-03-02', limit: 2 }),
     );
 
     expect(page.map(({ date }) => date)).toEqual(['2026-03-01', '2026-02-28']);
@@ -107,7 +107,10 @@ describe('reading a year of entries', () => {
     ['findDayEntry', (sql) => findDayEntry(sql, DATE)],
     ['listDayEntries', (sql) => listDayEntries(sql, range)],
     ['listDayMetrics', (sql) => listDayMetrics(sql, range)],
-    ['listDayEntriesByValue', (sql) => listDayEntriesByValue(sql, 'craft', { limit: 50 })],
+    [
+      'listServingDayEntries',
+      (sql) => listServingDayEntries(sql, { valueId: 'craft' }, { limit: 50 }),
+    ],
     ['countDaysByValue', (sql) => countDaysByValue(sql, 'craft', range)],
   ])('%s searches an index and does not scan or sort', async (_name, readDays) => {
     const runQuery = jest.fn(async () => []);

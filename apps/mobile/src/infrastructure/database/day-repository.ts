@@ -35,15 +35,17 @@ export async function listDayMetrics(sql: SqlExecutor, range: DateRange): Promis
   return rows.map(toDayMetrics);
 }
 
-/** Returns one page, newest first. */
-export async function listDayEntriesByValue(
+/** One page of the days that served a value or a goal, newest first. */
+export async function listServingDayEntries(
   sql: SqlExecutor,
-  valueId: string,
+  served: { valueId: string } | { goalId: string },
   { before = MAX_DATE, limit }: { before?: LocalDate; limit: number },
 ): Promise<DayEntry[]> {
+  const [column, id] =
+    'valueId' in served ? ['value_id', served.valueId] : ['goal_id', served.goalId];
   const rows = await sql.getAll<DayRow>(
-    `SELECT ${DAY_COLUMNS} FROM days WHERE value_id = ? AND date < ? ORDER BY date DESC LIMIT ?`,
-    [valueId, before, limit],
+    `SELECT ${DAY_COLUMNS} FROM days WHERE ${column} = ? AND date < ? ORDER BY date DESC LIMIT ?`,
+    [id, before, limit],
   );
   return rows.map(toDayEntry);
 }

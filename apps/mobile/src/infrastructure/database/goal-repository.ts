@@ -1,11 +1,8 @@
-import { DAY_COLUMNS, toDayEntry, type DayRow } from './day-row';
 import { clearFormDraftReference } from './form-draft-repository';
 import { queryCount } from './query-count';
 import { insertRows, upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
-import type { DayEntry } from '../../domain/day-entry';
 import { findActiveGoalByTitle, type Goal, type GoalStatus } from '../../domain/goal';
-import { MAX_DATE, type LocalDate } from '../../domain/local-date';
 import { createRecordId } from '../record-id';
 
 type GoalRow = {
@@ -71,17 +68,4 @@ export async function deleteGoal(sql: SqlExecutor, goalId: string): Promise<void
 
 export function countDaysByGoal(sql: SqlExecutor, goalId: string): Promise<number> {
   return queryCount(sql, 'SELECT count(*) AS count FROM days WHERE goal_id = ?', [goalId]);
-}
-
-/** Returns one page, newest first. */
-export async function listDayEntriesByGoal(
-  sql: SqlExecutor,
-  goalId: string,
-  { before = MAX_DATE, limit }: { before?: LocalDate; limit: number },
-): Promise<DayEntry[]> {
-  const rows = await sql.getAll<DayRow>(
-    `SELECT ${DAY_COLUMNS} FROM days WHERE goal_id = ? AND date < ? ORDER BY date DESC LIMIT ?`,
-    [goalId, before, limit],
-  );
-  return rows.map(toDayEntry);
 }

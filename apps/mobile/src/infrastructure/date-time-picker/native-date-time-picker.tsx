@@ -1,7 +1,7 @@
 import CommunityDateTimePicker from '@react-native-community/datetimepicker';
 import { getCalendars } from 'expo-localization';
 import { useCallback, useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePickerProps } from './date-time-picker';
 
@@ -48,6 +48,7 @@ export function NativeDateTimePicker({
       accessibilityLabel={label}
       mode={mode}
       display="spinner"
+      style={styles.picker}
       timeZoneName="UTC"
       is24Hour={getCalendars()[0].uses24hourClock ?? undefined}
       value={toInstant(value)}
@@ -58,3 +59,6 @@ export function NativeDateTimePicker({
     />
   );
 }
+
+// The iOS wheel has a fixed width, which can exceed its container's.
+const styles = StyleSheet.create({ picker: { alignSelf: 'center', maxWidth: '100%' } });

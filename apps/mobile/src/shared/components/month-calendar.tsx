@@ -108,7 +108,8 @@ const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingBottom: spacing.xs, textAlign: 'center' },
   cell: {
-    flex: 1,
+    // With `flex: 1`, Yoga would give a pressable cell its `minWidth` on top of an equal share.
+    width: `${100 / 7}%`,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     paddingTop: spacing.xs,

@@ -55,14 +55,11 @@ export function OutcomeCard({
       <View style={styles.footer}>
         {action && <Button {...action} variant="hero" />}
         {!action && !!ifThen && (
-          <Text
-            variant="proseItalicSmall"
-            color="heroTextSecondary"
-            numberOfLines={6}
-            style={styles.ifThen}
-          >
-            {ifThen}
-          </Text>
+          <View style={styles.ifThen}>
+            <Text variant="proseItalicSmall" color="heroTextSecondary" numberOfLines={6}>
+              {ifThen}
+            </Text>
+          </View>
         )}
       </View>
     </HeroCard>

@@ -1,6 +1,7 @@
 import { radius } from '@firsthand/design-tokens';
 import { useWindowDimensions, View } from 'react-native';
 
+import { TAB_ROLE } from './tab-role';
 import { playHaptic } from '../haptics';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -37,7 +38,7 @@ export function SegmentedControl<Value>({
         return (
           <Touchable
             key={segment.label}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => selectSegment(segment.value)}
             style={styles.segment}

@@ -6,9 +6,13 @@ import { FieldLabel } from './field-label';
 import { FieldMessage } from './field-message';
 import type { TextButtonProps } from './text-button';
 import { TextInput, type TextInputProps } from './text-input';
+import { useSheetAutoFocus } from '../hooks/use-sheet-auto-focus';
 import { createStylesHook } from '../theme/theme';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'ref' | 'style' | 'onFocus' | 'onBlur'
+> {
   /** The question above the field, and its accessible name. */
   label: string;
   /** For a field whose question is already shown as a title. */
@@ -37,6 +41,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const autoFocusProps = useSheetAutoFocus(inputProps.autoFocus);
   const minHeight = sizes.control + (minLineCount - 1) * typography.prose.lineHeight;
 
   return (
@@ -46,6 +51,7 @@ export function TextField({
       )}
       <TextInput
         {...inputProps}
+        {...autoFocusProps}
         aria-label={label}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -1,4 +1,5 @@
 import { spacing, typography, type TextVariant } from '@firsthand/design-tokens';
+import type { Ref } from 'react';
 import {
   TextInput as NativeTextInput,
   StyleSheet,
@@ -10,6 +11,7 @@ import { useColors } from '../theme/theme';
 /** `maxLength` is left out because it cuts emoji and IME input; limits are validated on save. */
 export interface TextInputProps extends Omit<NativeTextInputProps, 'maxLength'> {
   value: string;
+  ref?: Ref<NativeTextInput>;
   variant?: TextVariant;
   /** Makes the return key close the keyboard instead of adding a line. The text still wraps. */
   isSingleParagraph?: boolean;
@@ -31,7 +33,6 @@ export function TextInput({
       {...(isSingleParagraph && { submitBehavior: 'blurAndSubmit', returnKeyType: 'done' })}
       {...inputProps}
       multiline={multiline}
-      scrollEnabled={!multiline}
       style={[typography[variant], styles.input, { color: colors.text }, style]}
     />
   );

@@ -2,6 +2,7 @@ import { radius, sizes, spacing } from '@firsthand/design-tokens';
 import { View } from 'react-native';
 
 import type { EveningStep } from '../../../domain/evening-form';
+import { TAB_ROLE } from '../../../shared/components/tab-role';
 import { Text } from '../../../shared/components/text';
 import { Touchable } from '../../../shared/components/touchable';
 import { createStylesHook } from '../../../shared/theme/theme';
@@ -26,7 +27,7 @@ export function StepTabs({ steps, currentStep, onSelect }: StepTabsProps) {
       {steps.map((step, index) => (
         <Touchable
           key={step}
-          role="tab"
+          role={TAB_ROLE}
           aria-selected={step === currentStep}
           onPress={() => onSelect(step)}
           style={styles.tab}

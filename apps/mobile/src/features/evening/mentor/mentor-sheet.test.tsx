@@ -1,18 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { MORNING, openEvening, readEntry } from '../../../../test/evening-helpers';
+import { EVENING, MORNING, openEvening, readEntry } from '../../../../test/evening-helpers';
 import { MENTOR_REPLY } from '../../../../test/fake-mentor-client';
 import { advanceTime, flushUpdates, pressButton } from '../../../../test/user-actions';
 import { deleteJournal } from '../../../infrastructure/database/journal-repository';
 
-const EVENING = {
-  evDone: 'partly',
-  obstacleAppeared: true,
-  followedRule: 'no',
-  workDone: 'Drew the plans',
-  result: 'Nine sheets',
-  avoided: 'Their answer',
-};
 const FAILURE_TITLE = 'The mentor did not answer';
 
 function openSummary({ day, mentorEnabled = true } = {}) {

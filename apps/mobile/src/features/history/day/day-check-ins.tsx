@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { CheckInSection } from './check-in-section';
 import type { DayRecords } from './day-detail-queries';
 import { useCurrentTime } from '../../../application/current-time';
-import { getCheckInPath } from '../../../application/navigation';
+import { getCheckInEditPath } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useOpenPaidRoute } from '../../../application/use-open-paid-route';
 import { DAY_PARTS } from '../../../domain/history';
@@ -39,7 +39,7 @@ export function DayCheckIns({ day, goalTitle }: DayCheckInsProps) {
   const missingCheckIns = checkIns.filter(({ items }) => items.length === 0);
 
   function openCheckIn(dayPart: DayPart) {
-    const path = getCheckInPath(dayPart, day.date);
+    const path = getCheckInEditPath(dayPart, day.date);
     if (dayPart === 'morning') router.navigate(path);
     else openPaidRoute(path);
   }

@@ -9,7 +9,7 @@ import { DAY_PARTS, isCheckInDraft } from '../../../domain/history';
 import type { LocalDate } from '../../../domain/local-date';
 import { listActions } from '../../../infrastructure/database/action-repository';
 import { listCustomAnswers } from '../../../infrastructure/database/custom-answer-repository';
-import { findDayEntry, saveDayFields } from '../../../infrastructure/database/day-repository';
+import { findDayEntry, saveMentorReply } from '../../../infrastructure/database/day-repository';
 import { listFormDraftKeys } from '../../../infrastructure/database/form-draft-repository';
 import { deleteDay } from '../../../infrastructure/database/history-repository';
 
@@ -58,6 +58,6 @@ export function useDeleteDay(date: LocalDate, onDeleted: () => void) {
 export function useDeleteMentorReply() {
   return useDatabaseMutation<LocalDate>({
     tables: ['days'],
-    write: (sql, date, now) => saveDayFields(sql, date, { mentorReply: null }, now),
+    write: (sql, date, now) => saveMentorReply(sql, date, null, now),
   });
 }
