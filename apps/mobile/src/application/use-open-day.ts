@@ -5,10 +5,6 @@ import { useAccess } from './queries/entitlement-queries';
 import { isDateLocked } from '../domain/access';
 import type { LocalDate } from '../domain/local-date';
 
-export function getDayPath(date: LocalDate): string {
-  return `/day/${date}`;
-}
-
 /** Returns a function that opens a day's detail, by way of the paywall when `date` is locked. */
 export function useOpenDay(): (date: LocalDate) => void {
   const access = useAccess();

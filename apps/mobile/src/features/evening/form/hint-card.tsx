@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { FormDraft } from '../../../application/forms/form-draft';
-import { getConceptPath } from '../../../application/learn-paths';
+import { getConceptPath } from '../../../application/navigation';
 import type { DayEntry } from '../../../domain/day-entry';
 import { resolveFollowedRule, type EveningFields } from '../../../domain/evening-form';
 import { getEveningHintKind, type EveningHintKind } from '../../../domain/evening-hint';

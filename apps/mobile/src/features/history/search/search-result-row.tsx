@@ -5,8 +5,7 @@ import { Keyboard, Text as NativeText, View } from 'react-native';
 
 import { listSearchResultFields } from './search-result-fields';
 import { useCurrentTime } from '../../../application/current-time';
-import { getReviewPath } from '../../../application/navigation';
-import { getDayPath } from '../../../application/use-open-day';
+import { getDayPath, getReviewPath } from '../../../application/navigation';
 import type { LocalDate } from '../../../domain/local-date';
 import { getPeriod } from '../../../domain/period';
 import { selectMatchingFields, type SearchResult } from '../../../domain/search';

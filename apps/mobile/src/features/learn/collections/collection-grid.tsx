@@ -4,8 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CollectionCover } from './collection-cover';
 import { formatCollectionStatus } from './collection-labels';
-import { getCollectionPath } from '../../../application/learn-paths';
-import { getPaywallPath } from '../../../application/navigation';
+import { getCollectionPath, getPaywallPath } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useReadingProgress } from '../../../application/queries/reading-queries';
 import { isCollectionLocked, type Collection } from '../../../domain/collection';

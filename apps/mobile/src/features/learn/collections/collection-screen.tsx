@@ -7,7 +7,7 @@ import { NextReadingAction } from './next-reading-action';
 import { AccessGate } from '../../../application/components/access-gate';
 import { NotFoundScreen } from '../../../application/components/not-found-screen';
 import { ScreenHeader } from '../../../application/components/screen-header';
-import { getCollectionPath } from '../../../application/learn-paths';
+import { getCollectionPath } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useConceptsRead, useReadingProgress } from '../../../application/queries/reading-queries';
 import {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { getConceptPath } from '../../../application/learn-paths';
+import { getConceptPath } from '../../../application/navigation';
 import {
   isStarterCollection,
   type Collection,

@@ -1,5 +1,5 @@
 import { FrameworkLink } from './framework-link';
-import { getComparisonPath } from '../../../application/learn-paths';
+import { getComparisonPath } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useOpenPaidRoute } from '../../../application/use-open-paid-route';
 import { listComparisons } from '../../../infrastructure/content/content-library';

@@ -6,7 +6,7 @@ import { FrameworkLink } from './framework-link';
 import { AccessGate } from '../../../application/components/access-gate';
 import { NotFoundScreen } from '../../../application/components/not-found-screen';
 import { ScreenHeader } from '../../../application/components/screen-header';
-import { getComparisonPath } from '../../../application/learn-paths';
+import { getComparisonPath } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import type { Comparison } from '../../../domain/comparison';
 import { findComparison, listComparisons } from '../../../infrastructure/content/content-library';

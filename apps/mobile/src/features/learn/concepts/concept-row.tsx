@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { getConceptPath } from '../../../application/learn-paths';
+import { getConceptPath } from '../../../application/navigation';
 import type { Concept } from '../../../domain/concept';
 import { Icon } from '../../../shared/components/icon';
 import { ListRow } from '../../../shared/components/list-row';

@@ -6,7 +6,7 @@ import { formatConceptContext, VIRTUE_LABELS } from './concept-labels';
 import { ReadingRecorder } from './reading-recorder';
 import { NotFoundScreen } from '../../../application/components/not-found-screen';
 import { ScreenHeader } from '../../../application/components/screen-header';
-import { getConceptPath } from '../../../application/learn-paths';
+import { getConceptPath } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { isCollectionLocked, type Collection } from '../../../domain/collection';
 import { sortConceptsByBranch, type Concept } from '../../../domain/concept';
