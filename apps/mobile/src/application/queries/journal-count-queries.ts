@@ -1,5 +1,5 @@
 import { useDatabaseQuery } from './use-database-query';
-import { countJournalRecords } from '../../infrastructure/database/journal-count-repository';
+import { countJournalRecords } from '../../infrastructure/database/journal-repository';
 
 export function useJournalCounts() {
   return useDatabaseQuery({

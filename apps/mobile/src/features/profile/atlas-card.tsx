@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AtlasGlobe, GLOBE_SIZE } from './atlas-globe';
 import { useDisplayVariant } from './use-display-variant';
-import type { JournalCounts } from '../../domain/journal-counts';
+import type { JournalCounts } from '../../domain/journal';
 import { getLeadingValue, type ValueWithUsage } from '../../domain/value';
 import { HeroCard } from '../../shared/components/hero-card';
 import { Text } from '../../shared/components/text';

@@ -9,7 +9,7 @@ import { REVIEW_COLUMNS, toReview, type ReviewRow } from './review-row';
 import type { SqlExecutor } from './sql-connection';
 import { USER_DATA_TABLES } from './table-name';
 import { insertValues, listValuesWithUsage } from './value-repository';
-import type { Journal } from '../../domain/journal';
+import type { Journal, JournalCounts } from '../../domain/journal';
 import { MAX_DATE, MIN_DATE } from '../../domain/local-date';
 
 const ALL_DATES = { start: MIN_DATE, end: MAX_DATE };
@@ -79,4 +79,15 @@ export async function replaceJournal(
   await insertList(insertCustomQuestions, lists.customQuestions);
   await insertList(insertCustomAnswers, lists.customAnswers);
   await insertList(insertReviews, lists.reviews);
+}
+
+export async function countJournalRecords(sql: SqlExecutor): Promise<JournalCounts> {
+  const counts = await sql.getFirst<JournalCounts>(
+    `SELECT (SELECT count(*) FROM days) AS entryCount,
+            (SELECT count(*) FROM journal_values) AS valueCount,
+            (SELECT count(*) FROM goals) AS goalCount,
+            (SELECT count(*) FROM reviews) AS reviewCount`,
+  );
+  if (!counts) throw new Error('countJournalRecords expected one row and received none');
+  return counts;
 }

@@ -1,6 +1,8 @@
 import { upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
-import type { Profile } from '../../domain/profile';
+import type { LocalDate } from '../../domain/local-date';
+import type { Profile, TimeOfDay } from '../../domain/profile';
+import type { ReminderKind } from '../../domain/reminder';
 
 type ProfileRow = {
   singleton: 1;
@@ -14,6 +16,11 @@ type ProfileRow = {
   evening_reminder: string | null;
   concepts_read: string;
   created_at: string;
+};
+
+const REMINDER_COLUMNS: Record<ReminderKind, string> = {
+  morning: 'morning_reminder',
+  evening: 'evening_reminder',
 };
 
 function toProfile(row: ProfileRow): Profile {
@@ -60,4 +67,22 @@ export async function updateProfile(sql: SqlExecutor, changes: Partial<Profile>)
   const profile = await findProfile(sql);
   if (!profile) throw new Error('updateProfile requires an existing profile row');
   await saveProfile(sql, { ...profile, ...changes });
+}
+
+/** Keeps the existing date when `conceptId` has been read before. */
+export async function markConceptRead(
+  sql: SqlExecutor,
+  conceptId: string,
+  date: LocalDate,
+): Promise<void> {
+  const profile = await findProfile(sql);
+  await updateProfile(sql, { conceptsRead: { [conceptId]: date, ...profile?.conceptsRead } });
+}
+
+export function saveReminderTime(
+  sql: SqlExecutor,
+  kind: ReminderKind,
+  time: TimeOfDay | null,
+): Promise<void> {
+  return sql.run(`UPDATE profile SET ${REMINDER_COLUMNS[kind]} = ?`, [time]);
 }

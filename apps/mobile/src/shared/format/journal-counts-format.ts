@@ -1,5 +1,5 @@
 import { formatCount } from './number-format';
-import type { JournalCounts } from '../../domain/journal-counts';
+import type { JournalCounts } from '../../domain/journal';
 
 /** "90 entries, 4 values and 13 reviews". Leaves out zero counts, and is undefined when all are. */
 export function formatJournalCounts(counts: JournalCounts): string | undefined {

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useCurrentTime } from '../../../application/current-time';
 import { useConceptsRead } from '../../../application/queries/reading-queries';
 import { useDatabaseMutation } from '../../../application/queries/use-database-mutation';
-import { markConceptRead } from '../../../infrastructure/database/concept-read-repository';
+import { markConceptRead } from '../../../infrastructure/database/profile-repository';
 import { Button } from '../../../shared/components/button';
 import { SaveErrorNotice } from '../../../shared/components/save-error-notice';
 
