@@ -1,4 +1,5 @@
 import type { LocalDate } from './local-date';
+import { TEXT_LIMITS, validateText } from './text';
 
 /** A wall-clock time as 24-hour `HH:mm`. */
 export type TimeOfDay = string;
@@ -49,4 +50,8 @@ export function createDefaultProfile(id: string, createdAt: string): Profile {
     conceptsRead: {},
     createdAt,
   };
+}
+
+export function validateProfileName(name: string): string | undefined {
+  return validateText(name, { limit: TEXT_LIMITS.name });
 }

@@ -1,8 +1,13 @@
 import { useCurrentTime } from '../../application/current-time';
 import { useDatabaseMutation } from '../../application/queries/use-database-mutation';
 import { parseLifespanYears, validateLifespan, type LifespanFields } from '../../domain/lifespan';
-import { createDefaultProfile, DEFAULT_LIFESPAN_YEARS, type Profile } from '../../domain/profile';
-import { sanitizeOptionalText, TEXT_LIMITS, validateText } from '../../domain/text';
+import {
+  createDefaultProfile,
+  DEFAULT_LIFESPAN_YEARS,
+  validateProfileName,
+  type Profile,
+} from '../../domain/profile';
+import { sanitizeOptionalText } from '../../domain/text';
 import { saveProfile } from '../../infrastructure/database/profile-repository';
 import { createRecordId } from '../../infrastructure/record-id';
 import { useValidatedFields } from '../../shared/hooks/use-validated-fields';
@@ -28,7 +33,7 @@ export function useProfileSetupForm() {
   const form = useValidatedFields({
     initialFields: INITIAL_FIELDS,
     validate: (setup) => ({
-      name: validateText(setup.name, { limit: TEXT_LIMITS.name }),
+      name: validateProfileName(setup.name),
       ...validateLifespan(setup, today),
     }),
     onSubmit: ({ name, birthDate, lifespanText }) =>

@@ -2,8 +2,8 @@ import isDeepEqual from 'fast-deep-equal';
 
 import { AvatarPicker } from './avatar-picker';
 import { useUpdateProfile } from '../../../application/queries/profile-queries';
-import { resolveAvatarKey, type Profile } from '../../../domain/profile';
-import { sanitizeOptionalText, TEXT_LIMITS, validateText } from '../../../domain/text';
+import { resolveAvatarKey, validateProfileName, type Profile } from '../../../domain/profile';
+import { sanitizeOptionalText, TEXT_LIMITS } from '../../../domain/text';
 import { FormSheet } from '../../../shared/components/form-sheet';
 import { TextField } from '../../../shared/components/text-field';
 import { playHaptic } from '../../../shared/haptics';
@@ -19,7 +19,7 @@ export function EditProfileSheet({ profile, onClose }: EditProfileSheetProps) {
   const savedFields = { name: profile.name ?? '', avatarKey: profile.avatarKey };
   const { fields, errors, setFields, submitFields } = useValidatedFields({
     initialFields: savedFields,
-    validate: ({ name }) => ({ name: validateText(name, { limit: TEXT_LIMITS.name }) }),
+    validate: ({ name }) => ({ name: validateProfileName(name) }),
     onSubmit: ({ name, avatarKey }) =>
       updateProfile.mutate({ name: sanitizeOptionalText(name), avatarKey }, () => {
         playHaptic('success');
