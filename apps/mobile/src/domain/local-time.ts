@@ -46,6 +46,11 @@ export function getLocalTime(instant: Date, timeZone: string): LocalTime {
   return { date: `${year}-${month}-${day}`, hour: Number(hour), minute: Number(minute) };
 }
 
+/** The date in `timeZone` of an ISO 8601 `timestamp`. */
+export function getTimestampDate(timestamp: string, timeZone: string): LocalDate {
+  return getLocalTime(new Date(timestamp), timeZone).date;
+}
+
 export function getDayPart(hour: number): DayPart {
   if (hour < MORNING_START_HOUR || hour >= EVENING_START_HOUR) return 'evening';
   return hour < MIDDAY_START_HOUR ? 'morning' : 'midday';

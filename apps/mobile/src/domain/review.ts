@@ -1,6 +1,6 @@
 import { isDateLocked, type Access } from './access';
 import type { LocalDate } from './local-date';
-import { getLocalTime } from './local-time';
+import { getTimestampDate } from './local-time';
 import type { PeriodKind } from './period';
 
 export const REVIEW_CAUSES = ['plan', 'self', 'both'] as const;
@@ -39,8 +39,7 @@ function getReviewDate(
   { periodEnd, createdAt }: Pick<Review, 'periodEnd' | 'createdAt'>,
   timeZone: string,
 ): LocalDate {
-  const createdDate =
-    createdAt === null ? periodEnd : getLocalTime(new Date(createdAt), timeZone).date;
+  const createdDate = createdAt === null ? periodEnd : getTimestampDate(createdAt, timeZone);
   return createdDate > periodEnd ? createdDate : periodEnd;
 }
 

@@ -2,7 +2,7 @@ import { spacing } from '@firsthand/design-tokens';
 import { StyleSheet, View } from 'react-native';
 
 import type { JournalExport } from '../../domain/journal-export';
-import { getLocalTime } from '../../domain/local-time';
+import { getTimestampDate } from '../../domain/local-time';
 import { Card } from '../../shared/components/card';
 import { Text } from '../../shared/components/text';
 import { formatDate } from '../../shared/format/date-format';
@@ -11,7 +11,7 @@ import { useCurrentTime } from '../current-time';
 
 export function ExportSummaryCard({ exportedAt, journal }: JournalExport) {
   const { timeZone } = useCurrentTime();
-  const { date } = getLocalTime(new Date(exportedAt), timeZone);
+  const date = getTimestampDate(exportedAt, timeZone);
   const counts = {
     Entries: journal.days.length,
     Values: journal.values.length,

@@ -1,6 +1,6 @@
 import { useProfile } from './profile-queries';
 import { useDatabaseQuery } from './use-database-query';
-import { getLocalTime } from '../../domain/local-time';
+import { getTimestampDate } from '../../domain/local-time';
 import type { Period } from '../../domain/period';
 import {
   getLastEndedWeek,
@@ -23,7 +23,7 @@ export function useReview(period: Period) {
 export function useScheduleDates(): ScheduleDates {
   const { today, timeZone } = useCurrentTime();
   const profile = useProfile();
-  const journalStart = profile ? getLocalTime(new Date(profile.createdAt), timeZone).date : today;
+  const journalStart = profile ? getTimestampDate(profile.createdAt, timeZone) : today;
   return { today, journalStart };
 }
 

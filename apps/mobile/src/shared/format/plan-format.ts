@@ -1,6 +1,6 @@
 import { formatDate } from './date-format';
 import type { Entitlement, Plan } from '../../domain/entitlement';
-import { getLocalTime } from '../../domain/local-time';
+import { getTimestampDate } from '../../domain/local-time';
 
 export const PLAN_LABELS: Record<Plan, string> = {
   year: 'Yearly',
@@ -18,7 +18,7 @@ export function formatPlanStatus(entitlement: Entitlement | null, timeZone: stri
   // Google Play gives no `expiresAt`, and in a grace period it has already passed.
   const periodEnd =
     expiresAt && expiresAt > checkedAt
-      ? `on ${formatDate(getLocalTime(new Date(expiresAt), timeZone).date, 'dayMonthYear')}`
+      ? `on ${formatDate(getTimestampDate(expiresAt, timeZone), 'dayMonthYear')}`
       : 'after the current period';
   if (renewingPlan === null) return `Ends ${periodEnd}`;
   if (renewingPlan === product) return `Renews ${periodEnd}`;

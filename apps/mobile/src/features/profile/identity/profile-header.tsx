@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from './avatar';
 import { EditProfileSheet } from './edit-profile-sheet';
 import { useCurrentTime } from '../../../application/current-time';
-import { getLocalTime } from '../../../domain/local-time';
+import { getTimestampDate } from '../../../domain/local-time';
 import { resolveAvatarKey, type Profile } from '../../../domain/profile';
 import { getTextLength } from '../../../domain/text';
 import { IconButton } from '../../../shared/components/icon-button';
@@ -21,7 +21,7 @@ export function ProfileHeader({ profile }: { profile: Profile }) {
   const [isEditing, setIsEditing] = useState(false);
   const name = profile.name || 'Your journal';
   const nameVariant = useDisplayVariant(getTextLength(name) > MAX_DISPLAY_NAME_LENGTH);
-  const startDate = getLocalTime(new Date(profile.createdAt), timeZone).date;
+  const startDate = getTimestampDate(profile.createdAt, timeZone);
 
   return (
     <View style={styles.row}>
