@@ -1,7 +1,7 @@
 import { useCurrentTime } from '../../application/current-time';
+import { useDeleteWithDrafts } from '../../application/forms/use-delete-with-drafts';
 import { useAccess } from '../../application/queries/entitlement-queries';
 import { useFormDraftKeys } from '../../application/queries/form-draft-queries';
-import { useDatabaseMutation } from '../../application/queries/use-database-mutation';
 import { useDatabaseQuery } from '../../application/queries/use-database-query';
 import { useValues } from '../../application/queries/value-queries';
 import type { FormDraftKey } from '../../domain/form-draft';
@@ -49,12 +49,15 @@ export function useHasFormDraft(period: Period): boolean {
   return draftKeys?.some(({ kind }) => kind === period.kind) ?? false;
 }
 
-export function useDeleteReview() {
-  return useDatabaseMutation<Period>({
+export function useDeleteReview(period: Period, onDeleted: () => void) {
+  const draftKey = getFormDraftKey(period);
+  return useDeleteWithDrafts({
+    draftKeys: [draftKey],
     tables: ['reviews', 'form_drafts'],
-    async write(sql, period) {
+    async write(sql) {
       await deleteReview(sql, period);
-      await deleteFormDraft(sql, getFormDraftKey(period));
+      await deleteFormDraft(sql, draftKey);
     },
+    onDeleted,
   });
 }

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
-import { getFormDraftKey, useDeleteReview } from './review-detail-queries';
+import { useDeleteReview } from './review-detail-queries';
 import { getReviewTitle } from './review-labels';
 import { ScreenHeader } from '../../application/components/screen-header';
 import { useCurrentTime } from '../../application/current-time';
-import { useFormDraftWriter } from '../../application/forms/form-draft-writer-provider';
 import { closeScreen } from '../../application/navigation';
 import type { Period } from '../../domain/period';
 import { ConfirmSheet } from '../../shared/components/confirm-sheet';
@@ -38,25 +37,15 @@ export function ReviewHeader({ period, isDeletable, onClose }: ReviewHeaderProps
 }
 
 function DeleteReviewSheet({ period, onClose }: { period: Period; onClose: () => void }) {
-  const writer = useFormDraftWriter();
-  const deleteReview = useDeleteReview();
-
-  function confirmDeletion() {
-    // Queues any unwritten form draft ahead of the deletion, so that it cannot land afterwards.
-    void writer.flushWrites();
-    deleteReview.mutate(period, () => {
-      writer.cancelWrite(getFormDraftKey(period));
-      closeScreen();
-    });
-  }
+  const { submitDeletion, hasError } = useDeleteReview(period, closeScreen);
 
   return (
     <ConfirmSheet
       title="Delete this review?"
       message="Its answers are erased. Your daily entries stay. This cannot be undone."
       confirmLabel="Delete review"
-      hasSaveError={deleteReview.hasError}
-      onConfirm={confirmDeletion}
+      hasSaveError={hasError}
+      onConfirm={submitDeletion}
       onClose={onClose}
     />
   );

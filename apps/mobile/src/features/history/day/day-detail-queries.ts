@@ -1,4 +1,4 @@
-import { useFormDraftWriter } from '../../../application/forms/form-draft-writer-provider';
+import { useDeleteWithDrafts } from '../../../application/forms/use-delete-with-drafts';
 import { useDatabaseMutation } from '../../../application/queries/use-database-mutation';
 import { useDatabaseQuery } from '../../../application/queries/use-database-query';
 import type { CustomAnswer } from '../../../domain/custom-question';
@@ -37,22 +37,12 @@ export function useDayRecords(date: LocalDate) {
 }
 
 export function useDeleteDay(date: LocalDate, onDeleted: () => void) {
-  const writer = useFormDraftWriter();
-  const { mutate, hasError } = useDatabaseMutation<LocalDate>({
+  return useDeleteWithDrafts({
+    draftKeys: DAY_PARTS.map((kind) => ({ kind, date })),
     tables: ['days', 'custom_answers', 'form_drafts'],
-    write: deleteDay,
+    write: (sql) => deleteDay(sql, date),
+    onDeleted,
   });
-
-  function submitDeletion() {
-    // Queues unwritten drafts ahead of the deletion. They are cancelled only once it has succeeded.
-    void writer.flushWrites();
-    mutate(date, () => {
-      for (const kind of DAY_PARTS) writer.cancelWrite({ kind, date });
-      onDeleted();
-    });
-  }
-
-  return { submitDeletion, hasError };
 }
 
 export function useDeleteMentorReply() {
