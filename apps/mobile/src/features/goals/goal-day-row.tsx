@@ -9,6 +9,7 @@ import { DayStatusIcon } from '../../shared/components/day-status-icon';
 import { Icon } from '../../shared/components/icon';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
+import { NO_OUTCOME_LABEL } from '../../shared/format/answer-labels';
 import { formatDate } from '../../shared/format/date-format';
 import { joinLabels } from '../../shared/format/label-format';
 
@@ -27,7 +28,7 @@ export function GoalDayRow({ entry, isLocked }: { entry: DayEntry; isLocked: boo
       </View>
       {!isLocked && (
         <View style={styles.answers}>
-          <Text variant="heading">{entry.outcome || 'No outcome set'}</Text>
+          <Text variant="heading">{entry.outcome || NO_OUTCOME_LABEL}</Text>
           {!!entry.workDone && <BlockQuote label="Work completed" text={entry.workDone} />}
           {!!entry.result && <BlockQuote label="Result achieved" text={entry.result} />}
         </View>

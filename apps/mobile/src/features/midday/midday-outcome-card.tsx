@@ -4,6 +4,7 @@ import { getCheckInPath } from '../../application/navigation';
 import type { DayEntry } from '../../domain/day-entry';
 import type { LocalDate } from '../../domain/local-date';
 import { OutcomeCard } from '../../shared/components/outcome-card';
+import { NO_OUTCOME_LABEL } from '../../shared/format/answer-labels';
 
 interface MiddayOutcomeCardProps {
   date: LocalDate;
@@ -17,7 +18,7 @@ export function MiddayOutcomeCard({ date, entry, isToday }: MiddayOutcomeCardPro
     return (
       <OutcomeCard
         dayPart="midday"
-        overline="No outcome set"
+        overline={NO_OUTCOME_LABEL}
         title={isToday ? 'What can you still finish today?' : 'What was that day for?'}
         action={{ label: 'Set the outcome', onPress: openMorning }}
       />

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
 import { useDeleteReview } from './review-detail-queries';
-import { getReviewTitle } from './review-labels';
 import { ScreenHeader } from '../../application/components/screen-header';
 import { useCurrentTime } from '../../application/current-time';
 import { closeScreen } from '../../application/navigation';
 import type { Period } from '../../domain/period';
 import { ConfirmSheet } from '../../shared/components/confirm-sheet';
 import { IconButton } from '../../shared/components/icon-button';
-import { formatPeriod } from '../../shared/format/period-format';
+import { formatPeriod, getReviewTitle } from '../../shared/format/period-format';
 
 interface ReviewHeaderProps {
   period: Period;

@@ -2,7 +2,6 @@ import type { PeriodKind } from '../../domain/period';
 import { listNextOutcomes, type Review, type ReviewCause } from '../../domain/review';
 import type { TimelineItem } from '../../shared/components/timeline';
 import { formatCount } from '../../shared/format/number-format';
-import { PERIOD_KIND_LABELS } from '../../shared/format/period-format';
 
 export const COMMITMENT_LABELS: Record<PeriodKind, string> = {
   week: 'Next week’s three outcomes',
@@ -15,10 +14,6 @@ const CAUSE_SENTENCES: Record<ReviewCause, string> = {
   self: 'In me.',
   both: 'In the plan and in me.',
 };
-
-export function getReviewTitle(kind: PeriodKind): string {
-  return `${PERIOD_KIND_LABELS[kind]} review`;
-}
 
 export function describeEntryCount(entryCount: number): string {
   return entryCount === 0 ? 'No days written' : `${formatCount(entryCount, 'day')} written`;

@@ -1,5 +1,6 @@
 import type { FollowedRuleAnswer, MiddayStatus } from '../../domain/day-entry';
 
+export const NO_OUTCOME_LABEL = 'No outcome set';
 export const MENTOR_REPLY_LABEL = 'Mentor · Written by AI';
 
 export const MIDDAY_STATUS_LABELS: Record<MiddayStatus, string> = {

@@ -29,3 +29,7 @@ function formatDateRange({ start, end }: DateRange): string {
     ? endDate.replace(endDay, `${formatDate(start, 'day')}–${endDay}`)
     : `${formatDate(start, 'dayMonthShort')} – ${formatDate(end, 'dayMonthShort')}`;
 }
+
+export function getReviewTitle(kind: PeriodKind): string {
+  return `${PERIOD_KIND_LABELS[kind]} review`;
+}

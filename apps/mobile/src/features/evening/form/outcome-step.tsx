@@ -14,7 +14,7 @@ import type { Choice } from '../../../shared/components/choice-group';
 import { FocusedHeading } from '../../../shared/components/focused-heading';
 import { Text } from '../../../shared/components/text';
 import { TrailingButtonRow } from '../../../shared/components/trailing-button-row';
-import { getMiddayLabel } from '../../../shared/format/answer-labels';
+import { getMiddayLabel, NO_OUTCOME_LABEL } from '../../../shared/format/answer-labels';
 import { joinLabels } from '../../../shared/format/label-format';
 import type { EveningDay } from '../evening-day';
 import { ActionChips } from './action-chips';
@@ -84,7 +84,7 @@ function EarlierCheckInQuotes({ day: { date, entry, valueName } }: { day: Evenin
               </Text>
             )}
             <Text variant="proseItalic" color="textSecondary">
-              No outcome set
+              {NO_OUTCOME_LABEL}
             </Text>
           </TrailingButtonRow>
         </Card>

@@ -1,6 +1,7 @@
 import type { DayEntry } from '../../../domain/day-entry';
 import { DAY_STATUS_LABELS, getEntryStatus } from '../../../domain/day-status';
 import type { TimelineItem } from '../../../shared/components/timeline';
+import { NO_OUTCOME_LABEL } from '../../../shared/format/answer-labels';
 import {
   buildTimelineItem,
   getObstacleAnswerLabel,
@@ -21,7 +22,7 @@ export function listSummaryItems(
   return [
     {
       label: joinLabels(DAY_STATUS_LABELS[dayStatus], valueName),
-      text: entry.outcome || 'No outcome set',
+      text: entry.outcome || NO_OUTCOME_LABEL,
       dayStatus,
     },
     ...buildTimelineItem('Goal', goalTitle),

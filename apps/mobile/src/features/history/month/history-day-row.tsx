@@ -1,6 +1,7 @@
 import { DAY_STATUS_LABELS, getEntryStatus } from '../../../domain/day-status';
 import type { HistoryDay } from '../../../domain/history';
 import { ListRow } from '../../../shared/components/list-row';
+import { NO_OUTCOME_LABEL } from '../../../shared/format/answer-labels';
 import { formatDate } from '../../../shared/format/date-format';
 import { joinLabels } from '../../../shared/format/label-format';
 
@@ -19,7 +20,7 @@ export function HistoryDayRow({
     `${formatDate(date, 'weekdayShort')} ${formatDate(date, 'day')}`,
     valueName,
   );
-  const title = entry ? entry.outcome || 'No outcome set' : DAY_STATUS_LABELS.noEntry;
+  const title = entry ? entry.outcome || NO_OUTCOME_LABEL : DAY_STATUS_LABELS.noEntry;
   const subtitle = hasDraft ? 'Unsaved draft' : undefined;
   return (
     <ListRow

@@ -15,7 +15,7 @@ import { Text } from '../../../shared/components/text';
 import { Touchable } from '../../../shared/components/touchable';
 import { formatDate } from '../../../shared/format/date-format';
 import { joinLabels } from '../../../shared/format/label-format';
-import { formatPeriod, PERIOD_KIND_LABELS } from '../../../shared/format/period-format';
+import { formatPeriod, getReviewTitle } from '../../../shared/format/period-format';
 import { createStylesHook } from '../../../shared/theme/theme';
 
 interface SearchResultRowProps {
@@ -77,7 +77,7 @@ function getResultLink({ kind, date }: SearchResult, today: LocalDate) {
     return { title, path: getDayPath(date) };
   }
   const period = getPeriod(kind, date);
-  const title = joinLabels(`${PERIOD_KIND_LABELS[kind]} review`, formatPeriod(period, today));
+  const title = joinLabels(getReviewTitle(kind), formatPeriod(period, today));
   return { title, path: getReviewPath(period) };
 }
 

@@ -11,9 +11,9 @@ import { Button } from '../../../shared/components/button';
 import { HeroCard } from '../../../shared/components/hero-card';
 import { Text } from '../../../shared/components/text';
 import { joinLabels } from '../../../shared/format/label-format';
-import { formatPeriod } from '../../../shared/format/period-format';
+import { formatPeriod, getReviewTitle } from '../../../shared/format/period-format';
 import { useHasFormDraft } from '../review-detail-queries';
-import { describeEntryCount, getReviewTitle } from '../review-labels';
+import { describeEntryCount } from '../review-labels';
 import { WeekChart } from '../week-chart';
 
 const STAGE_LABELS = {

@@ -7,13 +7,14 @@ import type { SummaryDay } from '../../../domain/period-summary';
 import { DayStatusIcon } from '../../../shared/components/day-status-icon';
 import { Text } from '../../../shared/components/text';
 import { Touchable } from '../../../shared/components/touchable';
+import { NO_OUTCOME_LABEL } from '../../../shared/format/answer-labels';
 import { formatDate } from '../../../shared/format/date-format';
 import { joinLabels } from '../../../shared/format/label-format';
 
 /** One date in the summary of a week, a month or a year. */
 export function DayRow({ day: { date, status, outcome } }: { day: SummaryDay }) {
   const openDay = useOpenDay();
-  const outcomeText = outcome === '' ? 'No outcome set' : outcome;
+  const outcomeText = outcome === '' ? NO_OUTCOME_LABEL : outcome;
   const statusLabel = DAY_STATUS_LABELS[status];
   const rowProps = {
     'aria-label': joinLabels(formatDate(date, 'weekdayDayMonth'), outcomeText, statusLabel),
