@@ -15,8 +15,12 @@ export function getAccess(entitlement: Entitlement | null, today: LocalDate): Ac
   const isEntitled = entitlement?.active ?? false;
   return {
     isEntitled,
-    historyStart: isEntitled ? MIN_DATE : addDays(today, -FREE_HISTORY_DAY_COUNT),
+    historyStart: isEntitled ? MIN_DATE : getFreeHistoryStart(today),
   };
+}
+
+export function getFreeHistoryStart(today: LocalDate): LocalDate {
+  return addDays(today, -FREE_HISTORY_DAY_COUNT);
 }
 
 export function isDateLocked(date: LocalDate, access: Access): boolean {

@@ -12,7 +12,7 @@ export interface GoalOverview {
 }
 
 interface ActionRecords {
-  /** Actions of every goal inside the history window, oldest first. */
+  /** Actions of every goal inside the free history window, oldest first. */
   recentActions: readonly Action[];
   /** Keyed by goal id. Covers the whole journal. */
   overdueCounts: ReadonlyMap<string, number>;

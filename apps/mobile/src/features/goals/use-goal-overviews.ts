@@ -1,7 +1,7 @@
 import { useCurrentTime } from '../../application/current-time';
 import { useGoals } from '../../application/queries/goal-queries';
 import { useDatabaseQuery } from '../../application/queries/use-database-query';
-import { getAccess } from '../../domain/access';
+import { getFreeHistoryStart } from '../../domain/access';
 import { buildGoalOverview, type GoalOverview } from '../../domain/goal-overview';
 import { MAX_DATE } from '../../domain/local-date';
 import { countOverdueActions, listActions } from '../../infrastructure/database/action-repository';
@@ -11,7 +11,7 @@ export function useGoalOverviews(): GoalOverview[] | undefined {
   const { today } = useCurrentTime();
   const goals = useGoals();
   // Subscribers get the free window here too, which bounds the read. Older actions are in the detail.
-  const { historyStart } = getAccess(null, today);
+  const historyStart = getFreeHistoryStart(today);
   const records = useDatabaseQuery({
     key: ['goalOverviewActions', today],
     tables: ['actions'],
