@@ -104,7 +104,7 @@ function addActions(journal) {
   }).map((actions) => ({ ...journal, actions }));
 }
 
-function addDays(journal) {
+function addDayEntries(journal) {
   const fields = {
     date: localDateArbitrary,
     outcome: text,
@@ -146,5 +146,5 @@ export const journalArbitrary = fc
   .record({ profile, values, customQuestions, reviews })
   .chain(addGoals)
   .chain(addActions)
-  .chain(addDays)
+  .chain(addDayEntries)
   .chain(addCustomAnswers);

@@ -10,26 +10,27 @@ type Scenario = Partial<
   Pick<DayEntry, 'middayStatus' | 'evDone' | 'obstacleAppeared' | 'followedRule'>
 >;
 
-const UNOBSTRUCTED: Scenario = {
+// A name gives `evDone`, then `followedRule`.
+const DONE_NO_OBSTACLE: Scenario = {
   middayStatus: 'yes',
   evDone: 'yes',
   obstacleAppeared: false,
   followedRule: 'na',
 };
-const RULE_WORKED: Scenario = {
+const DONE_FOLLOWED: Scenario = {
   middayStatus: 'yes',
   evDone: 'yes',
   obstacleAppeared: true,
   followedRule: 'yes',
 };
-const RULE_FELL_SHORT: Scenario = { evDone: 'partly', obstacleAppeared: true, followedRule: 'yes' };
-const RULE_IGNORED: Scenario = {
+const PARTLY_FOLLOWED: Scenario = { evDone: 'partly', obstacleAppeared: true, followedRule: 'yes' };
+const PARTLY_NOT_FOLLOWED: Scenario = {
   middayStatus: 'no',
   evDone: 'partly',
   obstacleAppeared: true,
   followedRule: 'no',
 };
-const DONE_WITHOUT_RULE: Scenario = { evDone: 'yes', obstacleAppeared: true, followedRule: 'no' };
+const DONE_NOT_FOLLOWED: Scenario = { evDone: 'yes', obstacleAppeared: true, followedRule: 'no' };
 const SWITCHED: Scenario = {
   middayStatus: 'switched',
   evDone: 'no',
@@ -41,11 +42,13 @@ const MORNING_ONLY: Scenario = {};
 /** Null is a missed day. The length is prime, so a scenario rarely meets the same template or weekday. */
 // prettier-ignore
 const SCENARIOS = [
-  RULE_WORKED, RULE_IGNORED, UNOBSTRUCTED, null, RULE_WORKED, SWITCHED, RULE_FELL_SHORT, RULE_WORKED,
-  DONE_WITHOUT_RULE, RULE_WORKED, UNOBSTRUCTED, RULE_IGNORED, RULE_WORKED, MORNING_ONLY, UNOBSTRUCTED,
-  RULE_WORKED, null, null, UNOBSTRUCTED, RULE_FELL_SHORT, RULE_WORKED, SWITCHED, UNOBSTRUCTED,
-  RULE_WORKED, MORNING_ONLY, RULE_WORKED, RULE_IGNORED, UNOBSTRUCTED, RULE_WORKED, null, UNOBSTRUCTED,
-  SWITCHED, RULE_WORKED, RULE_WORKED, RULE_FELL_SHORT, UNOBSTRUCTED, DONE_WITHOUT_RULE,
+  DONE_FOLLOWED, PARTLY_NOT_FOLLOWED, DONE_NO_OBSTACLE, null, DONE_FOLLOWED, SWITCHED,
+  PARTLY_FOLLOWED, DONE_FOLLOWED, DONE_NOT_FOLLOWED, DONE_FOLLOWED, DONE_NO_OBSTACLE,
+  PARTLY_NOT_FOLLOWED, DONE_FOLLOWED, MORNING_ONLY, DONE_NO_OBSTACLE, DONE_FOLLOWED, null, null,
+  DONE_NO_OBSTACLE, PARTLY_FOLLOWED, DONE_FOLLOWED, SWITCHED, DONE_NO_OBSTACLE, DONE_FOLLOWED,
+  MORNING_ONLY, DONE_FOLLOWED, PARTLY_NOT_FOLLOWED, DONE_NO_OBSTACLE, DONE_FOLLOWED, null,
+  DONE_NO_OBSTACLE, SWITCHED, DONE_FOLLOWED, DONE_FOLLOWED, PARTLY_FOLLOWED, DONE_NO_OBSTACLE,
+  DONE_NOT_FOLLOWED,
 ];
 
 const SWITCH_NOTES = [

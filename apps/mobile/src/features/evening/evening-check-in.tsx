@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { useEveningDay } from './evening-day';
 import { EveningEditor } from './form/evening-editor';
 import { EveningSummary } from './summary/evening-summary';
+import { useEveningDay } from './use-evening-day';
 import { isEveningSaved } from '../../domain/evening';
 import type { LocalDate } from '../../domain/local-date';
 import { DoubleTapGuard } from '../../shared/components/double-tap-guard';

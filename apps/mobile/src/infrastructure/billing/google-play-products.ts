@@ -47,7 +47,7 @@ function toProduct(plan: Plan, details: ProductDetails): Product | null {
     id,
     plan,
     displayPrice: recurringPhase.formattedPrice,
-    period: parsePeriod(recurringPhase.billingPeriod),
+    period: parseBillingPeriod(recurringPhase.billingPeriod),
     trial: trialPhase ? getTrialPeriod(trialPhase) : null,
   };
 }
@@ -69,13 +69,13 @@ function isFreePhase({ priceAmountMicros }: PricingPhase): boolean {
 }
 
 function getTrialPeriod({ billingPeriod, billingCycleCount }: PricingPhase): BillingPeriod {
-  const { count, unit } = parsePeriod(billingPeriod);
+  const { count, unit } = parseBillingPeriod(billingPeriod);
   // `billingCycleCount` is 0 for a phase that does not recur.
   return { count: count * Math.max(billingCycleCount, 1), unit };
 }
 
 /** Accepts one unit, as in P1Y, or weeks with days, as in P4W2D. */
-function parsePeriod(billingPeriod: string): BillingPeriod {
+function parseBillingPeriod(billingPeriod: string): BillingPeriod {
   const [, weekCount, dayCount] = /^P(\d+)W(\d+)D$/.exec(billingPeriod) ?? [];
   if (weekCount) return { count: Number(weekCount) * 7 + Number(dayCount), unit: 'day' };
 

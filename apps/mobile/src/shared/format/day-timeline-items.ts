@@ -48,7 +48,7 @@ export function getObstacleAnswerLabel({ obstacleAppeared }: DayEntry): string |
 }
 
 /** "Not applicable" says nothing when there was no rule, so it has no label then. */
-export function getRuleAnswerLabel({ followedRule, ifThen }: DayEntry): string | null {
+export function getFollowedRuleLabel({ followedRule, ifThen }: DayEntry): string | null {
   if (followedRule === null || (followedRule === 'na' && !ifThen)) return null;
   return FOLLOWED_RULE_LABELS[followedRule];
 }
@@ -57,7 +57,7 @@ export function listEveningItems(
   entry: DayEntry,
   customAnswers: readonly AnswerText[],
 ): TimelineItem[] {
-  const choiceLabel = joinLabels(getObstacleAnswerLabel(entry), getRuleAnswerLabel(entry));
+  const choiceLabel = joinLabels(getObstacleAnswerLabel(entry), getFollowedRuleLabel(entry));
   return [
     ...prependStatus(entry, listWorkItems(entry)),
     ...(choiceLabel ? [{ label: choiceLabel }] : []),

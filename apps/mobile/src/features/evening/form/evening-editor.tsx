@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import type { EveningDay } from '../use-evening-day';
 import { CheckInHeader } from '../../../application/components/check-in-header';
 import type { FormDraft } from '../../../application/forms/form-draft';
 import { FormErrorNotice } from '../../../application/forms/form-error-notice';
@@ -15,7 +16,6 @@ import {
 import { ButtonRow } from '../../../shared/components/button-row';
 import { Screen } from '../../../shared/components/screen';
 import { TextButton } from '../../../shared/components/text-button';
-import type { EveningDay } from '../evening-day';
 import { AvoidedStep } from './avoided-step';
 import { CustomQuestionsStep } from './custom-questions-step';
 import { ObstacleStep } from './obstacle-step';

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RecentDaysCard } from './recent-days-card';
 import { listSummaryItems } from './summary-items';
+import type { EveningDay } from '../use-evening-day';
 import { CheckInHeader } from '../../../application/components/check-in-header';
 import { SkylineScreen } from '../../../application/components/skyline-screen';
 import { closeScreen } from '../../../application/navigation';
@@ -24,7 +25,6 @@ import { Notice } from '../../../shared/components/notice';
 import { TextButton } from '../../../shared/components/text-button';
 import { Timeline } from '../../../shared/components/timeline';
 import { MENTOR_REPLY_LABEL } from '../../../shared/format/answer-labels';
-import type { EveningDay } from '../evening-day';
 
 interface EveningSummaryProps {
   day: EveningDay;

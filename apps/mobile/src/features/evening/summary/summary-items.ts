@@ -1,3 +1,4 @@
+import type { EveningDay } from '../use-evening-day';
 import type { DayEntry } from '../../../domain/day-entry';
 import { DAY_STATUS_LABELS, getEntryStatus } from '../../../domain/day-status';
 import type { TimelineItem } from '../../../shared/components/timeline';
@@ -5,13 +6,12 @@ import { NO_OUTCOME_LABEL } from '../../../shared/format/answer-labels';
 import {
   buildTimelineItem,
   getObstacleAnswerLabel,
-  getRuleAnswerLabel,
+  getFollowedRuleLabel,
   listMiddayItems,
   listReflectionItems,
   listWorkItems,
 } from '../../../shared/format/day-timeline-items';
 import { joinLabels } from '../../../shared/format/label-format';
-import type { EveningDay } from '../evening-day';
 
 /** The whole day, with each evening answer as the label of the morning's words that it judges. */
 export function listSummaryItems(
@@ -29,7 +29,7 @@ export function listSummaryItems(
     ...listMiddayItems(entry),
     ...listWorkItems(entry),
     ...buildTimelineItem('Expected obstacle', entry.obstacle, getObstacleAnswerLabel(entry)),
-    ...buildTimelineItem('Rule', entry.ifThen, getRuleAnswerLabel(entry)),
+    ...buildTimelineItem('Rule', entry.ifThen, getFollowedRuleLabel(entry)),
     ...listReflectionItems(entry, customAnswers),
   ];
 }
