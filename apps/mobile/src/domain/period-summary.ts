@@ -94,7 +94,7 @@ export function buildPeriodSummary(
   };
 }
 
-export interface MonthGroup<Item> {
+interface MonthGroup<Item> {
   monthStart: LocalDate;
   items: Item[];
 }

@@ -7,7 +7,7 @@ const LEADING_CONTEXT_LENGTH = 40;
 /** A code point with its combining marks and joined emoji, so that no cut falls between them. */
 const CHARACTER_PATTERN = /.(?:\p{M}|\p{Emoji_Modifier}|\u200d\S)*/gu;
 
-export interface SnippetSegment {
+interface SnippetSegment {
   text: string;
   isMatch: boolean;
 }

@@ -1,7 +1,7 @@
 /** Maximum lengths in Unicode code points, counted after `sanitizeText`. */
 export const TEXT_LIMITS = { name: 60, title: 200, clause: 500, body: 10_000 } as const;
 
-export interface TextRule {
+interface TextRule {
   limit: number;
   /** The error for empty text. Without it the text is optional. */
   requiredMessage?: string;

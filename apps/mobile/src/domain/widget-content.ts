@@ -62,7 +62,7 @@ export interface DaysLeftContent extends WidgetText {
 }
 
 /** It contains no null or undefined value, because iOS stores it as a property list. */
-export interface WidgetContent {
+interface WidgetContent {
   checkIn: CheckInContent;
   daysLeft: DaysLeftContent;
 }

@@ -5,7 +5,7 @@ import type { FormDraftWriter } from './form-draft-writer';
 import { hasFieldErrors, type FieldErrors } from '../../domain/field-errors';
 import type { FormDraftKey } from '../../domain/form-draft';
 
-export interface FormState<Fields> {
+interface FormState<Fields> {
   fields: Fields;
   /** Empty until Save is first pressed; from then on it follows every change. */
   errors: FieldErrors<Fields>;

@@ -16,7 +16,7 @@ export interface DatabaseMutationOptions<Input, Result> {
   onError?: () => void;
 }
 
-export interface DatabaseMutation<Input, Result> {
+interface DatabaseMutation<Input, Result> {
   /**
    * Ignores a call while one with an equal `input` is running, which makes a double tap harmless.
    * `onSuccess` runs after affected queries are fresh, for the latest call, if still mounted.

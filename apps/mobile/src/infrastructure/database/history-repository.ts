@@ -4,7 +4,7 @@ import type { SqlExecutor } from './sql-connection';
 import { DAY_PARTS } from '../../domain/history';
 import type { LocalDate } from '../../domain/local-date';
 
-export interface MonthEntryCount {
+interface MonthEntryCount {
   monthStart: LocalDate;
   entryCount: number;
 }
