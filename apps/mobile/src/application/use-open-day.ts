@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { getPaywallPath } from './navigation';
+import { getDayPath, getPaywallPath } from './navigation';
 import { useAccess } from './queries/entitlement-queries';
 import { isDateLocked } from '../domain/access';
 import type { LocalDate } from '../domain/local-date';
