@@ -1,11 +1,11 @@
 import { requireNativeModule } from 'expo';
-import { getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
 
 import { createAppStoreBilling } from './app-store-billing';
 import type { Billing } from './billing';
 import { createGooglePlayBilling } from './google-play-billing';
 import { addOfflineGuard } from './offline-guard';
+import { isOnline } from '../connectivity';
 import type { AppStoreModule } from '../../../modules/store-billing/src/app-store-module';
 import type { GooglePlayModule } from '../../../modules/store-billing/src/google-play-module';
 
@@ -17,8 +17,4 @@ export function createNativeBilling(): Billing {
       ? createAppStoreBilling(requireNativeModule<AppStoreModule>(MODULE_NAME))
       : createGooglePlayBilling(requireNativeModule<GooglePlayModule>(MODULE_NAME));
   return addOfflineGuard(billing, isOnline);
-}
-
-async function isOnline(): Promise<boolean> {
-  return (await getNetworkStateAsync()).isInternetReachable !== false;
 }

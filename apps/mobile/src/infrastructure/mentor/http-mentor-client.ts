@@ -1,8 +1,8 @@
 import type { paths } from '@firsthand/api-types';
-import { getNetworkStateAsync } from 'expo-network';
 import createClient from 'openapi-fetch';
 
 import type { MentorClient } from './mentor-client';
+import { isOnline } from '../connectivity';
 
 /** With a null `baseUrl`, as in a build without a server address, every request rejects. */
 export function createHttpMentorClient(
@@ -10,10 +10,7 @@ export function createHttpMentorClient(
   sendRequest: (request: Request) => Promise<Response> = fetch,
 ): MentorClient {
   return {
-    async isOnline() {
-      const { isConnected, isInternetReachable } = await getNetworkStateAsync();
-      return isConnected !== false && isInternetReachable !== false;
-    },
+    isOnline,
     async requestReply(body, purchaseProof, signal) {
       if (!baseUrl) throw new Error('baseUrl of the mentor server is not configured');
       const { data, response } = await createClient<paths>({ baseUrl, fetch: sendRequest }).POST(
