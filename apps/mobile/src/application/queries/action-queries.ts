@@ -30,7 +30,7 @@ export function useCompletedActions(range: DateRange) {
   return usePagedDatabaseQuery<StoredAction>({
     key: ['completedActions', range.start, range.end],
     tables: ['actions'],
-    readPage: (sql, lastAction, limit) => listCompletedActions(sql, range, { lastAction, limit }),
+    readPage: (sql, lastItem, limit) => listCompletedActions(sql, range, { lastItem, limit }),
   });
 }
 

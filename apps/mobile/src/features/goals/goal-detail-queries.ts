@@ -35,8 +35,8 @@ export function useGoalRecords(goalId: string) {
     days: usePagedDatabaseQuery<DayEntry>({
       key: ['goalDays', goalId],
       tables: ['days'],
-      readPage: (sql, lastDay, limit) =>
-        listServingDayEntries(sql, { goalId }, { before: lastDay?.date, limit }),
+      readPage: (sql, lastItem, limit) =>
+        listServingDayEntries(sql, { goalId }, { lastItem, limit }),
     }),
     completed: useGoalActions(goalId, true),
     unfinished: useGoalActions(goalId, false),
@@ -47,8 +47,8 @@ function useGoalActions(goalId: string, done: boolean) {
   return usePagedDatabaseQuery<StoredAction>({
     key: ['goalActions', goalId, done],
     tables: ['actions'],
-    readPage: (sql, lastAction, limit) =>
-      listActionsByGoal(sql, { goalId, done }, { lastAction, limit }),
+    readPage: (sql, lastItem, limit) =>
+      listActionsByGoal(sql, { goalId, done }, { lastItem, limit }),
   });
 }
 

@@ -16,8 +16,8 @@ export function useServedDays(valueId: string) {
   return usePagedDatabaseQuery<DayEntry>({
     key: ['servedDays', valueId],
     tables: ['days'],
-    readPage: (sql, lastDay, limit) =>
-      listServingDayEntries(sql, { valueId }, { before: lastDay?.date, limit }),
+    readPage: (sql, lastItem, limit) =>
+      listServingDayEntries(sql, { valueId }, { lastItem, limit }),
   });
 }
 

@@ -48,9 +48,9 @@ describe('restoreActions', () => {
 
 test('listActionsByGoal continues a page inside one date', async () => {
   const database = await createDatabase(['Draw', 'Run', 'Call']);
-  const readPage = (lastAction) =>
+  const readPage = (lastItem) =>
     database.read((sql) =>
-      listActionsByGoal(sql, { goalId: 'practice', done: false }, { lastAction, limit: 2 }),
+      listActionsByGoal(sql, { goalId: 'practice', done: false }, { lastItem, limit: 2 }),
     );
   const firstPage = await readPage(null);
   const secondPage = await readPage(firstPage[1]);

@@ -1,3 +1,4 @@
+import type { PageRequest } from './page-request';
 import { queryCount } from './query-count';
 import { insertRows } from './row-writer';
 import type { SqlExecutor, SqlValue } from './sql-connection';
@@ -6,12 +7,6 @@ import { MAX_DATE, type DateRange, type LocalDate } from '../../domain/local-dat
 
 type ActionRow = { id: string; goal_id: string; date: string; done: number; text: string };
 type StoredActionRow = ActionRow & { position: number };
-
-interface ActionPage {
-  /** The last action of the previous page, or null for the first page. */
-  lastAction: StoredAction | null;
-  limit: number;
-}
 
 function toActionRow(action: Action): ActionRow {
   return {
@@ -51,13 +46,13 @@ export function listActions(sql: SqlExecutor, range: DateRange): Promise<StoredA
 export function listActionsByGoal(
   sql: SqlExecutor,
   { goalId, done }: Pick<Action, 'goalId' | 'done'>,
-  { lastAction, limit }: ActionPage,
+  { lastItem, limit }: PageRequest<StoredAction>,
 ): Promise<StoredAction[]> {
   return queryActions(
     sql,
     `SELECT * FROM actions WHERE goal_id = ? AND done = ? AND (date, position) < (?, ?)
      ORDER BY date DESC, position DESC LIMIT ?`,
-    [goalId, Number(done), lastAction?.date ?? MAX_DATE, lastAction?.position ?? 0, limit],
+    [goalId, Number(done), lastItem?.date ?? MAX_DATE, lastItem?.position ?? 0, limit],
   );
 }
 
@@ -87,13 +82,13 @@ export async function countOverdueActions(
 export function listCompletedActions(
   sql: SqlExecutor,
   range: DateRange,
-  { lastAction, limit }: ActionPage,
+  { lastItem, limit }: PageRequest<StoredAction>,
 ): Promise<StoredAction[]> {
   return queryActions(
     sql,
     `SELECT * FROM actions WHERE done = 1 AND (date, position) > (?, ?) AND date <= ?
      ORDER BY date, position LIMIT ?`,
-    [lastAction?.date ?? range.start, lastAction?.position ?? 0, range.end, limit],
+    [lastItem?.date ?? range.start, lastItem?.position ?? 0, range.end, limit],
   );
 }
 

@@ -93,7 +93,11 @@ describe('reading a year of entries', () => {
 
   test("pages a value's days, newest first, from before a date", async () => {
     const page = await database.read((sql) =>
-      listServingDayEntries(sql, { valueId: 'craft' }, { before: '2026-03-02', limit: 2 }),
+      listServingDayEntries(
+        sql,
+        { valueId: 'craft' },
+        { lastItem: { date: '2026-03-02' }, limit: 2 },
+      ),
     );
 
     expect(page.map(({ date }) => date)).toEqual(['2026-03-01', '2026-02-28']);
@@ -109,7 +113,7 @@ describe('reading a year of entries', () => {
     ['listDayMetrics', (sql) => listDayMetrics(sql, range)],
     [
       'listServingDayEntries',
-      (sql) => listServingDayEntries(sql, { valueId: 'craft' }, { limit: 50 }),
+      (sql) => listServingDayEntries(sql, { valueId: 'craft' }, { lastItem: null, limit: 50 }),
     ],
     ['countDaysByValue', (sql) => countDaysByValue(sql, 'craft', range)],
   ])('%s searches an index and does not scan or sort', async (_name, readDays) => {

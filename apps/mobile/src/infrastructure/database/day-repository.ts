@@ -7,6 +7,7 @@ import {
   type DayMetricsRow,
   type DayRow,
 } from './day-row';
+import type { PageRequest } from './page-request';
 import { queryCount } from './query-count';
 import { insertRows, upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
@@ -39,13 +40,13 @@ export async function listDayMetrics(sql: SqlExecutor, range: DateRange): Promis
 export async function listServingDayEntries(
   sql: SqlExecutor,
   served: { valueId: string } | { goalId: string },
-  { before = MAX_DATE, limit }: { before?: LocalDate; limit: number },
+  { lastItem, limit }: PageRequest<Pick<DayEntry, 'date'>>,
 ): Promise<DayEntry[]> {
   const [column, id] =
     'valueId' in served ? ['value_id', served.valueId] : ['goal_id', served.goalId];
   const rows = await sql.getAll<DayRow>(
     `SELECT ${DAY_COLUMNS} FROM days WHERE ${column} = ? AND date < ? ORDER BY date DESC LIMIT ?`,
-    [id, before, limit],
+    [id, lastItem?.date ?? MAX_DATE, limit],
   );
   return rows.map(toDayEntry);
 }

@@ -1,3 +1,4 @@
+import type { PageRequest } from './page-request';
 import type { SqlExecutor, SqlValue } from './sql-connection';
 import { MAX_DATE, type LocalDate } from '../../domain/local-date';
 import { getPeriod, PERIOD_KINDS, type Period, type PeriodKind } from '../../domain/period';
@@ -32,12 +33,6 @@ type OverviewRow = {
 };
 
 type EntryBoundsRow = { kind: PeriodKind; first_date: string | null; previous_date: string | null };
-
-interface PageOptions {
-  /** The last period of the previous page. */
-  after?: Period;
-  limit: number;
-}
 
 export function listOverviews(
   sql: SqlExecutor,
@@ -79,7 +74,7 @@ export async function listRecentOverviews(
 /** One page of the periods that have a complete review. */
 export function listCompletedOverviews(
   sql: SqlExecutor,
-  page: PageOptions,
+  page: PageRequest<PeriodOverview>,
 ): Promise<PeriodOverview[]> {
   return queryOverviews(
     sql,
@@ -95,7 +90,7 @@ export function listCompletedOverviews(
 export function listPendingOverviews(
   sql: SqlExecutor,
   today: LocalDate,
-  page: PageOptions,
+  page: PageRequest<PeriodOverview>,
 ): Promise<PeriodOverview[]> {
   return queryOverviews(
     sql,
@@ -112,8 +107,8 @@ export function listPendingOverviews(
   );
 }
 
-function toPageParameters({ after, limit }: PageOptions): SqlValue[] {
-  return [after?.end ?? MAX_DATE, after?.start ?? MAX_DATE, limit];
+function toPageParameters({ lastItem, limit }: PageRequest<PeriodOverview>): SqlValue[] {
+  return [lastItem?.period.end ?? MAX_DATE, lastItem?.period.start ?? MAX_DATE, limit];
 }
 
 /** `periodsStatement` must select `PERIOD_COLUMNS`. The result is newest first. */

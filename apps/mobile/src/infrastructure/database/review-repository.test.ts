@@ -63,9 +63,11 @@ test('listCompletedOverviews pages through periods that end on the same date', a
   const database = await createSeededDatabase({
     reviews: PERIOD_KINDS.map((kind) => buildReview(kind, '2023-12-31')),
   });
-  const firstPage = await database.read((sql) => listCompletedOverviews(sql, { limit: 2 }));
+  const firstPage = await database.read((sql) =>
+    listCompletedOverviews(sql, { lastItem: null, limit: 2 }),
+  );
   const secondPage = await database.read((sql) =>
-    listCompletedOverviews(sql, { after: firstPage[1].period, limit: 2 }),
+    listCompletedOverviews(sql, { lastItem: firstPage[1], limit: 2 }),
   );
 
   expect(listPeriodKeys([...firstPage, ...secondPage])).toEqual([
@@ -78,7 +80,7 @@ test('listCompletedOverviews pages through periods that end on the same date', a
 describe('listPendingOverviews', () => {
   const readPending = async (journal) =>
     (await createSeededDatabase(journal)).read((sql) =>
-      listPendingOverviews(sql, TODAY, { limit: 100 }),
+      listPendingOverviews(sql, TODAY, { lastItem: null, limit: 100 }),
     );
 
   test('leaves out current periods and complete reviews', async () => {
@@ -116,7 +118,7 @@ test('the reads behind the list scan neither days nor reviews', async () => {
       },
     };
     await listRecentOverviews(explainingSql, TODAY);
-    await listCompletedOverviews(explainingSql, { limit: 50 });
+    await listCompletedOverviews(explainingSql, { lastItem: null, limit: 50 });
   });
 
   expect(planSteps).toContainEqual(expect.stringMatching(/^SEARCH days/));

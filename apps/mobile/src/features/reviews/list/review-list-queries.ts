@@ -31,8 +31,7 @@ export function useCompletedOverviews() {
   return usePagedDatabaseQuery<PeriodOverview>({
     key: ['completedOverviews'],
     tables: OVERVIEW_TABLES,
-    readPage: (sql, lastOverview, limit) =>
-      listCompletedOverviews(sql, { after: lastOverview?.period, limit }),
+    readPage: (sql, lastItem, limit) => listCompletedOverviews(sql, { lastItem, limit }),
   });
 }
 
@@ -40,7 +39,6 @@ export function usePendingOverviews(today: LocalDate) {
   return usePagedDatabaseQuery<PeriodOverview>({
     key: ['pendingOverviews', today],
     tables: OVERVIEW_TABLES,
-    readPage: (sql, lastOverview, limit) =>
-      listPendingOverviews(sql, today, { after: lastOverview?.period, limit }),
+    readPage: (sql, lastItem, limit) => listPendingOverviews(sql, today, { lastItem, limit }),
   });
 }
