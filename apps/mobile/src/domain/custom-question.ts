@@ -23,9 +23,15 @@ export interface CustomAnswer {
   questionText: string;
 }
 
+export function listActiveQuestions<Question extends CustomQuestion>(
+  questions: readonly Question[],
+): Question[] {
+  return questions.filter((question) => question.active);
+}
+
 /** An import can exceed `MAX_ACTIVE_QUESTION_COUNT`; its questions all stay active. */
 export function isActiveLimitReached(questions: readonly CustomQuestion[]): boolean {
-  return questions.filter((question) => question.active).length >= MAX_ACTIVE_QUESTION_COUNT;
+  return listActiveQuestions(questions).length >= MAX_ACTIVE_QUESTION_COUNT;
 }
 
 export function canDeleteQuestion({ answerCount }: CustomQuestionWithUsage): boolean {

@@ -2,6 +2,7 @@ import { useDatabaseMutation } from '../../application/queries/use-database-muta
 import { useDatabaseQuery } from '../../application/queries/use-database-query';
 import {
   activateQuestion,
+  listActiveQuestions,
   reorderQuestions,
   type CustomQuestion,
 } from '../../domain/custom-question';
@@ -56,7 +57,7 @@ function getChangedQuestions(
     case 'reactivate':
       return [activateQuestion(change.question, questions)];
     case 'move': {
-      const activeQuestions = questions.filter((question) => question.active);
+      const activeQuestions = listActiveQuestions(questions);
       return reorderQuestions(activeQuestions, change.question.id, change.targetIndex);
     }
   }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LayoutTransition } from './layout-transition';
 import { QuestionCard } from './question-card';
 import type { QuestionEditor } from './use-question-editor';
-import type { CustomQuestionWithUsage } from '../../domain/custom-question';
+import { listActiveQuestions, type CustomQuestionWithUsage } from '../../domain/custom-question';
 import { Section } from '../../shared/components/section';
 import { Text } from '../../shared/components/text';
 import { formatNumber } from '../../shared/format/number-format';
@@ -15,7 +15,7 @@ interface QuestionListProps {
 }
 
 export function QuestionList({ questions, editor }: QuestionListProps) {
-  const activeQuestions = questions.filter((question) => question.active);
+  const activeQuestions = listActiveQuestions(questions);
   const inactiveQuestions = questions.filter((question) => !question.active);
 
   return (

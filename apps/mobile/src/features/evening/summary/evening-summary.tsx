@@ -14,6 +14,7 @@ import { MentorSheet } from '../mentor/mentor-sheet';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useFormDraftKeys } from '../../../application/queries/form-draft-queries';
 import { useProfile } from '../../../application/queries/profile-queries';
+import { listActiveQuestions } from '../../../domain/custom-question';
 import type { DayEntry } from '../../../domain/day-entry';
 import { isOutcomeOfferedAgain } from '../../../domain/morning-suggestions';
 import { BlockQuote } from '../../../shared/components/block-quote';
@@ -45,7 +46,7 @@ export function EveningSummary({
   const hasDraft = useFormDraftKeys({ start: date, end: date })?.some(
     ({ kind }) => kind === 'evening',
   );
-  const activeQuestionCount = day.customQuestions.filter((question) => question.active).length;
+  const activeQuestionCount = listActiveQuestions(day.customQuestions).length;
   const { isEntitled } = useAccess();
   const canAskMentor = useProfile()?.mentorEnabled && isEntitled && hasMentorContent(entry);
   const [isMentorOpen, setIsMentorOpen] = useState(false);
