@@ -1,9 +1,10 @@
+import { TODAY } from './constants';
 import { MAX_DATE, MIN_DATE } from '../src/domain/local-date';
 import { listActions } from '../src/infrastructure/database/action-repository';
 
-/** The action's id is `text`. It is unfinished, on the default test date, for the goal "practice". */
+/** The action's id is `text`. It is unfinished, on `TODAY`, for the goal "practice". */
 export function buildAction(text, fields = {}) {
-  return { id: text, goalId: 'practice', text, date: '2027-01-12', done: false, ...fields };
+  return { id: text, goalId: 'practice', text, date: TODAY, done: false, ...fields };
 }
 
 export function readActions(database) {

@@ -1,12 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { buildDay, buildValue } from './builders';
+import { TODAY } from './constants';
 import { renderApp } from './render-app';
 import { pressElement } from './user-actions';
 import { findDayEntry } from '../src/infrastructure/database/day-repository';
-
-export const TODAY = '2027-01-12';
-export const YESTERDAY = '2027-01-11';
 
 export const OBSTACLE_QUESTION = 'Did the obstacle appear?';
 export const RULE_QUESTION = 'Did you follow your own rule?';

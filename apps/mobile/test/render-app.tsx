@@ -5,6 +5,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { buildJournal } from './builders';
+import { TODAY } from './constants';
 import { createTestServices } from './test-services';
 import { flushUpdates } from './user-actions';
 import { ServicesContext } from '../src/application/services';
@@ -13,8 +14,7 @@ import { replaceJournal } from '../src/infrastructure/database/journal-repositor
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../app');
 
-/** A Tuesday morning. */
-const DEFAULT_NOW = '2027-01-12T09:00:00Z';
+const DEFAULT_NOW = `${TODAY}T09:00:00Z`;
 
 const appStateListeners = new Set();
 

@@ -5,10 +5,10 @@ import { State } from 'react-native-gesture-handler';
 import { getCheckbox, listVisibleActions, swipeAction } from '../../../test/action-helpers';
 import { buildAction, readActions } from '../../../test/action-records';
 import { buildGoal } from '../../../test/builders';
+import { SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import { advanceTime, flushUpdates, pressButton } from '../../../test/user-actions';
 
-const SAVE_ERROR = "Couldn't save — try again";
 const ALL_ACTIONS = ['Draw', 'Run', 'Call'];
 
 const queryUndoButton = () => screen.queryByRole('button', { name: 'Undo' });

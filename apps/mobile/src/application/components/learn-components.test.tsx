@@ -5,6 +5,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { ConceptQuestion } from './concept-question';
 import { QuoteOfTheDay } from './quote-of-the-day';
 import { StarterRow } from './starter-row';
+import { TODAY } from '../../../test/constants';
 import { createSeededDatabase } from '../../../test/test-database';
 import { createTestServices } from '../../../test/test-services';
 import { advanceTime, flushUpdates, pressButton } from '../../../test/user-actions';
@@ -16,7 +17,6 @@ import { CurrentTimeProvider } from '../current-time';
 import { createQueryClient } from '../queries/query-client';
 import { ServicesContext } from '../services';
 
-const TODAY = '2027-01-12';
 const MS_UNTIL_MIDNIGHT = 60_000;
 
 async function renderComponent(Component, { initialUrl = '/', conceptsRead = {} } = {}) {

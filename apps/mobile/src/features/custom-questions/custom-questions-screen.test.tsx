@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildDay } from '../../../test/builders';
+import { SAVE_ERROR } from '../../../test/constants';
 import {
   buildCustomAnswer,
   buildCustomQuestion,
@@ -13,7 +14,6 @@ import { listCustomAnswers } from '../../infrastructure/database/custom-answer-r
 import { listCustomQuestions } from '../../infrastructure/database/custom-question-repository';
 
 const ANSWER_DATE = '2027-01-11';
-const SAVE_ERROR = "Couldn't save — try again";
 const LIMIT_MESSAGE = /^Up to 10 questions can be active/;
 const INACTIVE_QUESTION = buildCustomQuestion('old', { active: false });
 const ANSWER_RECORDS = {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
+import { SAVE_ERROR, TODAY } from '../../../test/constants';
 import {
   AVOIDED_QUESTION,
   getChoice,
@@ -10,7 +11,6 @@ import {
   pressChoice,
   readEntry,
   RULE_QUESTION,
-  TODAY,
 } from '../../../test/evening-helpers';
 import { listRerenderedFields } from '../../../test/rerendered-fields';
 import {
@@ -252,7 +252,7 @@ describe('saving', () => {
     await pressRadio('Yes');
     await pressButton('Save');
 
-    expect(screen.getByText("Couldn't save — try again")).toBeVisible();
+    expect(screen.getByText(SAVE_ERROR)).toBeVisible();
     expect(screen.getByRole('radio', { name: 'Yes' })).toBeChecked();
   });
 

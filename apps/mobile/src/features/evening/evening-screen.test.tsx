@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDay } from '../../../test/builders';
-import {
-  EVENING,
-  MORNING,
-  openEvening,
-  readEntry,
-  TODAY,
-  YESTERDAY,
-} from '../../../test/evening-helpers';
+import { TODAY, YESTERDAY } from '../../../test/constants';
+import { EVENING, MORNING, openEvening, readEntry } from '../../../test/evening-helpers';
 import { advanceTime, fillField, pressButton, pressRadio } from '../../../test/user-actions';
 
 const AFTER_MIDNIGHT = { now: `${TODAY}T00:20:00Z`, journal: { days: [buildDay(YESTERDAY)] } };

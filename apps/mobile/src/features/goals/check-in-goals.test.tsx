@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAction } from '../../../test/action-records';
 import { buildGoal } from '../../../test/builders';
-import { openEvening, readEntry, YESTERDAY } from '../../../test/evening-helpers';
+import { SAVE_ERROR, YESTERDAY } from '../../../test/constants';
+import { openEvening, readEntry } from '../../../test/evening-helpers';
 import { renderApp } from '../../../test/render-app';
 import { listRerenderedFields } from '../../../test/rerendered-fields';
 import { advanceTime, fillField, pressButton, pressRadio } from '../../../test/user-actions';
@@ -51,7 +52,7 @@ describe("Morning's goal picker", () => {
     app.database.failNextCommits(2);
     await addGoal('Finish a race');
 
-    expect(screen.getByText("Couldn't save — try again")).toBeVisible();
+    expect(screen.getByText(SAVE_ERROR)).toBeVisible();
   });
 
   test('does not offer a dropped goal', async () => {

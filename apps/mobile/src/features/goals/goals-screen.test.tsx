@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 import { listVisibleActions } from '../../../test/action-helpers';
 import { buildAction, readActions } from '../../../test/action-records';
 import { buildDay, buildGoal, buildValue } from '../../../test/builders';
+import { DAY_30, DAY_31, SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import {
   fillField,
@@ -15,9 +16,6 @@ import {
 import { listDates } from '../../domain/local-date';
 
 const TITLE_LABEL = 'What do you want to achieve?';
-const SAVE_ERROR = "Couldn't save — try again";
-const DAY_30 = '2026-12-13';
-const DAY_31 = '2026-12-12';
 
 const JOURNAL = {
   values: [buildValue('Health')],

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { buildDay, buildReview, buildValue } from '../../../test/builders';
+import { DAY_30, DAY_31 } from '../../../test/constants';
 import { buildCustomAnswer, buildCustomQuestion } from '../../../test/custom-question-builders';
 import { renderApp } from '../../../test/render-app';
 import { fillField, flushUpdates, pressButton, pressRadio } from '../../../test/user-actions';
@@ -11,8 +12,6 @@ import { saveFormDraft } from '../../infrastructure/database/form-draft-reposito
 
 const SEARCH_LABEL = 'Search your words';
 const WINDOW_NOTE = 'Days and reviews older than 30 days are not searched.';
-const DAY_30 = '2026-12-13';
-const DAY_31 = '2026-12-12';
 
 const JOURNAL = {
   values: [buildValue('Craft')],

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { SAVE_ERROR } from '../../../test/constants';
 import { renderApp, setAppState } from '../../../test/render-app';
 import {
   advanceTime,
@@ -12,7 +13,6 @@ import {
 import { findProfile } from '../../infrastructure/database/profile-repository';
 
 const LIFESPAN = 'Lifespan to plan for';
-const SAVE_ERROR = "Couldn't save — try again";
 const CLOCK_PATTERN = /^\d\d:\d\d:\d\d$/;
 const AGE_30_OF_60 = { birthDate: '1997-01-12', lifespanYears: 60 };
 const AGE_87_OF_85 = { birthDate: '1940-01-12', lifespanYears: 85 };

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { SAVE_ERROR, TODAY } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import { fillField, goBack, pressButton, pressRadio, pressTab } from '../../../test/user-actions';
 import {
@@ -11,9 +12,7 @@ import {
 import { findProfile } from '../../infrastructure/database/profile-repository';
 import { TAB_ROLE } from '../../shared/components/tab-role';
 
-const TODAY = '2027-01-12';
 const SEARCH_LABEL = 'Search 86 concepts';
-const SAVE_ERROR = "Couldn't save — try again";
 const STARTER_PATH = '/collection/thirty-day-starter';
 
 const openPath = (url, conceptsRead = {}) =>

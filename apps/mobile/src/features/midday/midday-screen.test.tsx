@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDay } from '../../../test/builders';
+import { SAVE_ERROR, TODAY } from '../../../test/constants';
 import { buildCustomAnswer, buildCustomQuestion } from '../../../test/custom-question-builders';
 import { renderApp } from '../../../test/render-app';
 import { fillField, flushUpdates, pressButton, pressRadio } from '../../../test/user-actions';
@@ -8,7 +9,6 @@ import { listCustomAnswers } from '../../infrastructure/database/custom-answer-r
 import { findDayEntry } from '../../infrastructure/database/day-repository';
 import { findEntitlement } from '../../infrastructure/database/entitlement-repository';
 
-const TODAY = '2027-01-12';
 const PAST_DATE = '2027-01-05';
 const MORNING = { outcome: 'Send the drawings', ifThen: 'If I stall, then I send what I have.' };
 const MIDDAY = { middayStatus: 'no', middayNote: 'Email' };
@@ -89,7 +89,7 @@ describe('saving', () => {
     app.database.failNextCommits(Infinity);
     await pressButton('Save');
 
-    expect(screen.getByText("Couldn't save — try again")).toBeVisible();
+    expect(screen.getByText(SAVE_ERROR)).toBeVisible();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Email');
   });
 

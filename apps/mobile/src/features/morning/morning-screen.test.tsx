@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDay, buildReview, buildValue } from '../../../test/builders';
+import { SAVE_ERROR, TODAY } from '../../../test/constants';
 import { renderApp, setAppState } from '../../../test/render-app';
 import { listRerenderedFields } from '../../../test/rerendered-fields';
 import {
@@ -13,10 +14,8 @@ import {
 import { findDayEntry } from '../../infrastructure/database/day-repository';
 import { findFormDraft } from '../../infrastructure/database/form-draft-repository';
 
-const TODAY = '2027-01-12';
 const OUTCOME = 'What will you finish today?';
 const OBSTACLE = 'What is likely to get in the way?';
-const SAVE_ERROR = "Couldn't save — try again";
 
 const openMorning = (options) => renderApp({ url: '/morning', ...options });
 const readEntry = (app, date = TODAY) => app.database.read((sql) => findDayEntry(sql, date));

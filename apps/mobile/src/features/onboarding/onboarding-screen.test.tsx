@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import { fillField, pressButton } from '../../../test/user-actions';
 import { findProfile } from '../../infrastructure/database/profile-repository';
@@ -94,7 +95,7 @@ test('a failed save is shown and keeps the name', async () => {
   app.database.failNextCommits(2);
   await pressButton('Start my journal');
 
-  expect(screen.getByText("Couldn't save — try again")).toBeVisible();
+  expect(screen.getByText(SAVE_ERROR)).toBeVisible();
   expect(screen.getByLabelText(NAME)).toHaveDisplayValue('Architect');
 });
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDay, buildGoal, buildReview, buildValue } from '../../../test/builders';
+import { SAVE_ERROR } from '../../../test/constants';
 import { getSwitch, openProfile, pressSwitch, readProfile } from '../../../test/profile-helpers';
 import { fillField, pressButton, pressRadio, pressTab } from '../../../test/user-actions';
-
-const SAVE_ERROR = "Couldn't save — try again";
 
 const JOURNAL = {
   values: [buildValue('Health'), buildValue('Craft')],

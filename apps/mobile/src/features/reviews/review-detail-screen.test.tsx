@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDay, buildReview, buildValue } from '../../../test/builders';
+import { SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import { listRerenderedFields } from '../../../test/rerendered-fields';
 import { advanceTime, fillField, pressButton, pressRadio } from '../../../test/user-actions';
@@ -168,7 +169,7 @@ describe('editor', () => {
     app.database.failNextCommits(Infinity);
     await pressButton('Save draft');
 
-    expect(screen.getByText("Couldn't save — try again")).toBeVisible();
+    expect(screen.getByText(SAVE_ERROR)).toBeVisible();
     expect(screen.getByLabelText(DONE)).toHaveDisplayValue('The roof');
   });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDay, buildReview } from '../../../test/builders';
+import { SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import { advanceTime, fillField, goBack, pressButton, pressTab } from '../../../test/user-actions';
 import { addDays } from '../../domain/local-date';
@@ -127,6 +128,6 @@ describe('deleting a review', () => {
     app.database.failNextCommits(2);
     await pressButton('Delete review');
 
-    expect(screen.getByText("Couldn't save — try again")).toBeVisible();
+    expect(screen.getByText(SAVE_ERROR)).toBeVisible();
   });
 });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getCheckbox, listVisibleActions, pressCheckbox } from '../../../test/action-helpers';
 import { buildAction, readActions } from '../../../test/action-records';
 import { buildGoal } from '../../../test/builders';
+import { SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import {
   advanceTime,
@@ -16,7 +17,6 @@ import { findDayEntry } from '../../infrastructure/database/day-repository';
 import { listGoals } from '../../infrastructure/database/goal-repository';
 
 const ACTION_LABEL = 'What will you do today?';
-const SAVE_ERROR = "Couldn't save — try again";
 
 function openToday(actions = [], options = {}) {
   const goals = [

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDay, buildReview } from '../../../test/builders';
+import { TODAY, YESTERDAY } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import { pressButton, pressRadio } from '../../../test/user-actions';
 
-const TODAY = '2027-01-12';
-const YESTERDAY = '2027-01-11';
 const FINISH_LINK = 'Finish yesterday’s evening';
 
 const queryButton = (name) => screen.queryByRole('button', { name });

@@ -2,14 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { buildDay, buildValue } from '../../../test/builders';
+import { DAY_30, DAY_31, SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import { fillField, flushUpdates, pressButton, pressRadio } from '../../../test/user-actions';
 import { listDates } from '../../domain/local-date';
 import { findDayEntry } from '../../infrastructure/database/day-repository';
-
-const SAVE_ERROR = "Couldn't save — try again";
-const DAY_30 = '2026-12-13';
-const DAY_31 = '2026-12-12';
 
 const JOURNAL = {
   values: [buildValue('Art'), buildValue('Craft'), buildValue('Reputation', { archived: true })],

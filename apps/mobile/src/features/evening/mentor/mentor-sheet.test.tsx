@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { SAVE_ERROR } from '../../../../test/constants';
 import { EVENING, MORNING, openEvening, readEntry } from '../../../../test/evening-helpers';
 import { MENTOR_REPLY } from '../../../../test/fake-mentor-client';
 import { advanceTime, flushUpdates, pressButton } from '../../../../test/user-actions';
@@ -145,7 +146,7 @@ describe('the reply', () => {
     app.database.failNextCommits(2);
     await pressButton('Save to this day');
 
-    expect(screen.getByText("Couldn't save — try again")).toBeVisible();
+    expect(screen.getByText(SAVE_ERROR)).toBeVisible();
     expect(screen.getByText(MENTOR_REPLY)).toBeVisible();
   });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDay, buildGoal, buildValue } from '../../../../test/builders';
+import { DAY_30, DAY_31, SAVE_ERROR } from '../../../../test/constants';
 import { buildCustomAnswer, buildCustomQuestion } from '../../../../test/custom-question-builders';
 import { renderApp, setAppState } from '../../../../test/render-app';
 import { fillField, goBack, pressButton } from '../../../../test/user-actions';
@@ -12,12 +13,9 @@ import {
   saveFormDraft,
 } from '../../../infrastructure/database/form-draft-repository';
 
-const SAVE_ERROR = "Couldn't save — try again";
 const OUTCOME_LABEL = /^What .* finish/;
 const DATE = '2027-01-11';
 const DATE_RANGE = { start: DATE, end: DATE };
-const DAY_30 = '2026-12-13';
-const DAY_31 = '2026-12-12';
 const FUTURE_DATE = '2027-01-14';
 
 const ENTRY = buildDay(DATE, {

@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { swipeAction } from '../../../../test/action-helpers';
 import { buildDay, buildGoal, buildReview, buildValue } from '../../../../test/builders';
+import { SAVE_ERROR } from '../../../../test/constants';
 import { EXPORT_V1_TEXT, IMPORTED_SETTINGS } from '../../../../test/export-files';
 import { renderApp, setAppState } from '../../../../test/render-app';
 import { createTemporaryPath } from '../../../../test/temporary-path';
@@ -143,7 +144,7 @@ describe('import', () => {
     app.database.failNextCommits(2);
     await importFixture(app);
 
-    expect(screen.getByRole('alert', { name: "Couldn't save — try again" })).toBeOnTheScreen();
+    expect(screen.getByRole('alert', { name: SAVE_ERROR })).toBeOnTheScreen();
     expect(await app.database.read(readJournal)).toMatchObject(JOURNAL);
   });
 
@@ -239,7 +240,7 @@ describe('Delete all', () => {
     const app = await openProfile();
     app.database.failNextCommits(2);
     await deleteAllData();
-    expect(screen.getByRole('alert', { name: "Couldn't save — try again" })).toBeOnTheScreen();
+    expect(screen.getByRole('alert', { name: SAVE_ERROR })).toBeOnTheScreen();
 
     await pressButton('Delete everything');
 

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { changeStoreState } from '../../../../test/billing-state';
 import { buildDay } from '../../../../test/builders';
+import { SAVE_ERROR } from '../../../../test/constants';
 import { createFakeReminders } from '../../../../test/fake-reminders';
 import { getSwitch, openProfile, pressSwitch, readProfile } from '../../../../test/profile-helpers';
 import { renderApp, setAppState } from '../../../../test/render-app';
@@ -73,7 +74,7 @@ describe('turning a reminder on', () => {
     database.failNextCommits(Infinity);
     await pressSwitch(MORNING);
 
-    expect(screen.getByText("Couldn't save — try again")).toBeVisible();
+    expect(screen.getByText(SAVE_ERROR)).toBeVisible();
     expect(reminders.schedule).toEqual(EMPTY_SCHEDULE);
   });
 });
