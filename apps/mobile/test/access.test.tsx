@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { changeStoreState } from './billing-state';
+import { DAY_30, DAY_31 } from './constants';
 import {
   buildMarkedText,
-  DAY_30,
-  DAY_31,
   listRenderedMarkers,
   MARKED_JOURNAL,
   SEARCH_TERM,

@@ -2,11 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAction } from './action-records';
 import { buildDay, buildGoal, buildReview, buildValue } from './builders';
+import { DAY_30, DAY_31 } from './constants';
 import { buildCustomAnswer, buildCustomQuestion } from './custom-question-builders';
-
-/** Counted back from the default test date. */
-export const DAY_30 = '2026-12-13';
-export const DAY_31 = '2026-12-12';
 
 /** Occurs in every marked field and in no other. */
 export const SEARCH_TERM = 'quarry';
