@@ -19,12 +19,12 @@ import { getPeriod } from '../../src/domain/period';
 import { toReviewAnswers, toReviewFields } from '../../src/domain/review-fields';
 import { replaceCustomAnswers } from '../../src/infrastructure/database/custom-answer-repository';
 import {
+  deleteDay,
   saveDayFields,
+  saveMiddayAnswers,
   saveMorningAnswers,
 } from '../../src/infrastructure/database/day-repository';
 import { deleteFormDraft } from '../../src/infrastructure/database/form-draft-repository';
-import { deleteDay } from '../../src/infrastructure/database/history-repository';
-import { saveMiddayAnswers } from '../../src/infrastructure/database/midday-repository';
 import { deleteReview, saveReview } from '../../src/infrastructure/database/review-repository';
 import { createRecordId } from '../../src/infrastructure/record-id';
 

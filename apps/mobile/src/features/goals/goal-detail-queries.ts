@@ -9,8 +9,11 @@ import {
   countActionsByGoal,
   listActionsByGoal,
 } from '../../infrastructure/database/action-repository';
-import { listServingDayEntries } from '../../infrastructure/database/day-repository';
-import { countDaysByGoal, deleteGoal } from '../../infrastructure/database/goal-repository';
+import {
+  countDaysByGoal,
+  listServingDayEntries,
+} from '../../infrastructure/database/day-repository';
+import { deleteGoal } from '../../infrastructure/database/goal-repository';
 
 /** The three lists of a goal's detail: its days, and its actions by `done`. */
 export type GoalSection = 'days' | 'completed' | 'unfinished';

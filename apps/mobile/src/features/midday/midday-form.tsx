@@ -11,7 +11,7 @@ import { closeScreen } from '../../application/navigation';
 import type { DayEntry } from '../../domain/day-entry';
 import type { LocalDate } from '../../domain/local-date';
 import { toMiddayAnswers, type MiddayFields } from '../../domain/midday';
-import { saveMiddayAnswers } from '../../infrastructure/database/midday-repository';
+import { saveMiddayAnswers } from '../../infrastructure/database/day-repository';
 import { Button } from '../../shared/components/button';
 import { Screen } from '../../shared/components/screen';
 import { ScreenTitle } from '../../shared/components/screen-title';

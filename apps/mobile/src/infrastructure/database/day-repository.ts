@@ -1,3 +1,6 @@
+import isDeepEqual from 'fast-deep-equal';
+
+import { listCustomAnswers } from './custom-answer-repository';
 import {
   DAY_COLUMNS,
   DAY_METRICS_COLUMNS,
@@ -7,13 +10,25 @@ import {
   type DayMetricsRow,
   type DayRow,
 } from './day-row';
+import { deleteFormDraft } from './form-draft-repository';
 import type { PageRequest } from './page-request';
 import { queryCount } from './query-count';
 import { insertRows, upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
-import { createEmptyDayEntry, type DayEntry, type MorningAnswers } from '../../domain/day-entry';
+import {
+  createEmptyDayEntry,
+  type DayEntry,
+  type MiddayAnswers,
+  type MorningAnswers,
+} from '../../domain/day-entry';
 import type { DayMetrics } from '../../domain/day-status';
+import { DAY_PARTS } from '../../domain/history';
 import { MAX_DATE, type DateRange, type LocalDate } from '../../domain/local-date';
+
+interface MonthEntryCount {
+  monthStart: LocalDate;
+  entryCount: number;
+}
 
 export async function findDayEntry(sql: SqlExecutor, date: LocalDate): Promise<DayEntry | null> {
   const row = await sql.getFirst<DayRow>(`SELECT ${DAY_COLUMNS} FROM days WHERE date = ?`, [date]);
@@ -63,6 +78,22 @@ export function countDaysByValue(
   );
 }
 
+export function countDaysByGoal(sql: SqlExecutor, goalId: string): Promise<number> {
+  return queryCount(sql, 'SELECT count(*) AS count FROM days WHERE goal_id = ?', [goalId]);
+}
+
+export function countEntriesBefore(sql: SqlExecutor, date: LocalDate): Promise<number> {
+  return queryCount(sql, 'SELECT count(*) AS count FROM days WHERE date < ?', [date]);
+}
+
+/** One item for each month that has an entry. */
+export function listMonthEntryCounts(sql: SqlExecutor): Promise<MonthEntryCount[]> {
+  return sql.getAll<MonthEntryCount>(
+    `SELECT substr(date, 1, 8) || '01' AS monthStart, count(*) AS entryCount
+     FROM days GROUP BY monthStart`,
+  );
+}
+
 /** Writes `changes` and keeps every other field. Creates the entry when `date` has none. */
 export async function saveDayFields(
   sql: SqlExecutor,
@@ -96,6 +127,20 @@ async function findRecordId(
   return row && row.id;
 }
 
+/** Deletes the entry when `answers` leaves it empty, so that `date` no longer counts as written. */
+export async function saveMiddayAnswers(
+  sql: SqlExecutor,
+  date: LocalDate,
+  answers: MiddayAnswers,
+  updatedAt: string,
+): Promise<void> {
+  await saveDayFields(sql, date, answers, updatedAt);
+  const isEntryEmpty =
+    isDeepEqual(await findDayEntry(sql, date), createEmptyDayEntry(date, updatedAt)) &&
+    (await listCustomAnswers(sql, date)).length === 0;
+  if (isEntryEmpty) await sql.run('DELETE FROM days WHERE date = ?', [date]);
+}
+
 export function insertDayEntries(sql: SqlExecutor, entries: readonly DayEntry[]): Promise<void> {
   return insertRows(sql, 'days', entries.map(toDayRow));
 }
@@ -112,4 +157,10 @@ export function saveMentorReply(
     updatedAt,
     date,
   ]);
+}
+
+/** Deletes the entry, its custom answers and its check-in drafts. Actions belong to their goals and stay. */
+export async function deleteDay(sql: SqlExecutor, date: LocalDate): Promise<void> {
+  await sql.run('DELETE FROM days WHERE date = ?', [date]);
+  for (const kind of DAY_PARTS) await deleteFormDraft(sql, { kind, date });
 }

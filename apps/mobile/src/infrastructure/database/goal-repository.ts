@@ -1,5 +1,4 @@
 import { clearFormDraftReference } from './form-draft-repository';
-import { queryCount } from './query-count';
 import { insertRows, upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
 import { findActiveGoalByTitle, type Goal, type GoalStatus } from '../../domain/goal';
@@ -64,8 +63,4 @@ export async function findOrCreateGoal(
 export async function deleteGoal(sql: SqlExecutor, goalId: string): Promise<void> {
   await sql.run('DELETE FROM goals WHERE id = ?', [goalId]);
   await clearFormDraftReference(sql, 'goalId', goalId);
-}
-
-export function countDaysByGoal(sql: SqlExecutor, goalId: string): Promise<number> {
-  return queryCount(sql, 'SELECT count(*) AS count FROM days WHERE goal_id = ?', [goalId]);
 }

@@ -9,9 +9,12 @@ import { DAY_PARTS, isCheckInDraft } from '../../../domain/history';
 import type { LocalDate } from '../../../domain/local-date';
 import { listActions } from '../../../infrastructure/database/action-repository';
 import { listCustomAnswers } from '../../../infrastructure/database/custom-answer-repository';
-import { findDayEntry, saveMentorReply } from '../../../infrastructure/database/day-repository';
+import {
+  deleteDay,
+  findDayEntry,
+  saveMentorReply,
+} from '../../../infrastructure/database/day-repository';
 import { listFormDraftKeys } from '../../../infrastructure/database/form-draft-repository';
-import { deleteDay } from '../../../infrastructure/database/history-repository';
 
 export interface DayRecords {
   date: LocalDate;

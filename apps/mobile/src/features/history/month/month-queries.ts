@@ -3,12 +3,12 @@ import { useDatabaseQuery } from '../../../application/queries/use-database-quer
 import type { DayEntry } from '../../../domain/day-entry';
 import type { FormDraftKey } from '../../../domain/form-draft';
 import type { Period } from '../../../domain/period';
-import { listDayEntries } from '../../../infrastructure/database/day-repository';
-import { listFormDraftKeys } from '../../../infrastructure/database/form-draft-repository';
 import {
   countEntriesBefore,
+  listDayEntries,
   listMonthEntryCounts,
-} from '../../../infrastructure/database/history-repository';
+} from '../../../infrastructure/database/day-repository';
+import { listFormDraftKeys } from '../../../infrastructure/database/form-draft-repository';
 
 export interface MonthRecords {
   month: Period;
