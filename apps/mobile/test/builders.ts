@@ -1,3 +1,4 @@
+import { TODAY } from './constants';
 import { createEmptyDayEntry } from '../src/domain/day-entry';
 import { getPeriod } from '../src/domain/period';
 import { createDefaultProfile } from '../src/domain/profile';
@@ -61,4 +62,30 @@ export function buildReview(kind, date, fields = {}) {
     createdAt: `${end}T18:00:00.000Z`,
     ...fields,
   };
+}
+
+export function buildCustomQuestion(id, fields = {}) {
+  return { id, text: `Question ${id}?`, active: true, order: 0, ...fields };
+}
+
+/** Active questions whose ids are "1" to `count`, in that order. */
+export function buildCustomQuestions(count) {
+  return Array.from({ length: count }, (_, order) =>
+    buildCustomQuestion(`${order + 1}`, { order }),
+  );
+}
+
+export function buildCustomAnswer(questionId, date) {
+  return {
+    id: `${questionId}-${date}`,
+    questionId,
+    date,
+    text: `Answer of ${date}`,
+    questionText: buildCustomQuestion(questionId).text,
+  };
+}
+
+/** The action's id is `text`. It is unfinished, on `TODAY`, for the goal "practice". */
+export function buildAction(text, fields = {}) {
+  return { id: text, goalId: 'practice', text, date: TODAY, done: false, ...fields };
 }

@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAction } from './action-records';
-import { buildDay, buildGoal, buildReview, buildValue } from './builders';
+import {
+  buildAction,
+  buildCustomAnswer,
+  buildCustomQuestion,
+  buildDay,
+  buildGoal,
+  buildReview,
+  buildValue,
+} from './builders';
 import { DAY_30, DAY_31 } from './constants';
-import { buildCustomAnswer, buildCustomQuestion } from './custom-question-builders';
 
 /** Occurs in every marked field and in no other. */
 export const SEARCH_TERM = 'quarry';

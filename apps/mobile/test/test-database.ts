@@ -1,5 +1,7 @@
 import { buildJournal } from './builders';
 import { openNodeSqlConnection } from './node-sql-connection';
+import { MAX_DATE, MIN_DATE } from '../src/domain/local-date';
+import { listActions } from '../src/infrastructure/database/action-repository';
 import { createDatabase } from '../src/infrastructure/database/database';
 import { replaceJournal } from '../src/infrastructure/database/journal-repository';
 
@@ -34,4 +36,8 @@ export async function createSeededDatabase(journal = {}) {
   const database = createTestDatabase();
   await database.write((sql) => replaceJournal(sql, buildJournal(journal)));
   return database;
+}
+
+export function readActions(database) {
+  return database.read((sql) => listActions(sql, { start: MIN_DATE, end: MAX_DATE }));
 }

@@ -1,6 +1,5 @@
 import { changeStoreState } from '../../test/billing-state';
-import { buildDay } from '../../test/builders';
-import { buildCustomAnswer, buildCustomQuestion } from '../../test/custom-question-builders';
+import { buildCustomAnswer, buildCustomQuestion, buildDay } from '../../test/builders';
 import { renderApp, setAppState } from '../../test/render-app';
 import { advanceTime, fillField, pressButton, pressRadio } from '../../test/user-actions';
 import { buildSnapshot, MONDAY_MORNING } from '../../test/widget-snapshots';

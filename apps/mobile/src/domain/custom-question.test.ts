@@ -4,7 +4,7 @@ import {
   reorderQuestions,
   validateQuestionText,
 } from './custom-question';
-import { buildCustomQuestion, buildCustomQuestions } from '../../test/custom-question-builders';
+import { buildCustomQuestion, buildCustomQuestions } from '../../test/builders';
 
 describe('validateQuestionText', () => {
   test('rejects blank text', () => {

@@ -1,7 +1,6 @@
 import { buildGoalOverview } from './goal-overview';
 import { listDates } from './local-date';
-import { buildAction } from '../../test/action-records';
-import { buildGoal } from '../../test/builders';
+import { buildAction, buildGoal } from '../../test/builders';
 
 function buildOverview(recentActions, overdueCount) {
   const overdueCounts = new Map([['practice', overdueCount]]);

@@ -3,10 +3,10 @@ import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { getCheckbox, listVisibleActions, swipeAction } from '../../../test/action-helpers';
-import { buildAction, readActions } from '../../../test/action-records';
-import { buildGoal } from '../../../test/builders';
+import { buildAction, buildGoal } from '../../../test/builders';
 import { SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
+import { readActions } from '../../../test/test-database';
 import { advanceTime, flushUpdates, pressButton } from '../../../test/user-actions';
 
 const ALL_ACTIONS = ['Draw', 'Run', 'Call'];

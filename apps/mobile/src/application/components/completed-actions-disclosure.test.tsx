@@ -2,8 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { render, screen } from '@testing-library/react-native';
 
 import { CompletedActionsDisclosure } from './completed-actions-disclosure';
-import { buildAction } from '../../../test/action-records';
-import { buildGoal } from '../../../test/builders';
+import { buildAction, buildGoal } from '../../../test/builders';
 import { createSeededDatabase } from '../../../test/test-database';
 import { createTestServices } from '../../../test/test-services';
 import { flushUpdates, pressButton } from '../../../test/user-actions';

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { buildDay } from '../../../test/builders';
-import { SAVE_ERROR } from '../../../test/constants';
 import {
   buildCustomAnswer,
   buildCustomQuestion,
   buildCustomQuestions,
-} from '../../../test/custom-question-builders';
+  buildDay,
+} from '../../../test/builders';
+import { SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import { fillField, pressButton } from '../../../test/user-actions';
 import { listCustomAnswers } from '../../infrastructure/database/custom-answer-repository';

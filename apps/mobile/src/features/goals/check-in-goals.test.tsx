@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAction } from '../../../test/action-records';
-import { buildGoal } from '../../../test/builders';
+import { buildAction, buildGoal } from '../../../test/builders';
 import { SAVE_ERROR, YESTERDAY } from '../../../test/constants';
 import { openEvening, readEntry } from '../../../test/evening-helpers';
 import { renderApp } from '../../../test/render-app';

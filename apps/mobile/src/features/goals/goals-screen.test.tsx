@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { listVisibleActions } from '../../../test/action-helpers';
-import { buildAction, readActions } from '../../../test/action-records';
-import { buildDay, buildGoal, buildValue } from '../../../test/builders';
+import { buildAction, buildDay, buildGoal, buildValue } from '../../../test/builders';
 import { DAY_30, DAY_31, SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
+import { readActions } from '../../../test/test-database';
 import {
   fillField,
   flushUpdates,

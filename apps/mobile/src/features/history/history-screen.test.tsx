@@ -2,9 +2,14 @@ import { lightColors } from '@firsthand/design-tokens';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { buildDay, buildReview, buildValue } from '../../../test/builders';
+import {
+  buildCustomAnswer,
+  buildCustomQuestion,
+  buildDay,
+  buildReview,
+  buildValue,
+} from '../../../test/builders';
 import { DAY_30, DAY_31 } from '../../../test/constants';
-import { buildCustomAnswer, buildCustomQuestion } from '../../../test/custom-question-builders';
 import { renderApp } from '../../../test/render-app';
 import { fillField, flushUpdates, pressButton, pressRadio } from '../../../test/user-actions';
 import { listDates } from '../../domain/local-date';

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDay } from '../../../test/builders';
+import { buildCustomAnswer, buildCustomQuestion, buildDay } from '../../../test/builders';
 import { SAVE_ERROR, TODAY } from '../../../test/constants';
-import { buildCustomAnswer, buildCustomQuestion } from '../../../test/custom-question-builders';
 import { renderApp } from '../../../test/render-app';
 import { fillField, flushUpdates, pressButton, pressRadio } from '../../../test/user-actions';
 import { listCustomAnswers } from '../../infrastructure/database/custom-answer-repository';

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getCheckbox, listVisibleActions, pressCheckbox } from '../../../test/action-helpers';
-import { buildAction, readActions } from '../../../test/action-records';
-import { buildGoal } from '../../../test/builders';
+import { buildAction, buildGoal } from '../../../test/builders';
 import { SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
+import { readActions } from '../../../test/test-database';
 import {
   advanceTime,
   fillField,

@@ -5,9 +5,8 @@ import {
   restoreActions,
 } from './action-repository';
 import { deleteGoal } from './goal-repository';
-import { buildAction, readActions } from '../../../test/action-records';
-import { buildGoal } from '../../../test/builders';
-import { createSeededDatabase } from '../../../test/test-database';
+import { buildAction, buildGoal } from '../../../test/builders';
+import { createSeededDatabase, readActions } from '../../../test/test-database';
 
 function createDatabase(texts) {
   const actions = texts.map((text) => buildAction(text));

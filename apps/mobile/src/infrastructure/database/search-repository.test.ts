@@ -1,8 +1,12 @@
 import fc from 'fast-check';
 
 import { searchJournal } from './search-repository';
-import { buildDay, buildReview } from '../../../test/builders';
-import { buildCustomAnswer, buildCustomQuestion } from '../../../test/custom-question-builders';
+import {
+  buildCustomAnswer,
+  buildCustomQuestion,
+  buildDay,
+  buildReview,
+} from '../../../test/builders';
 import { assertAsyncProperty, timeZoneArbitrary } from '../../../test/property-testing';
 import { createSeededDatabase } from '../../../test/test-database';
 import { addDays, listDates, MIN_DATE } from '../../domain/local-date';

@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDay, buildGoal, buildValue } from '../../../../test/builders';
+import {
+  buildCustomAnswer,
+  buildCustomQuestion,
+  buildDay,
+  buildGoal,
+  buildValue,
+} from '../../../../test/builders';
 import { DAY_30, DAY_31, SAVE_ERROR } from '../../../../test/constants';
-import { buildCustomAnswer, buildCustomQuestion } from '../../../../test/custom-question-builders';
 import { renderApp, setAppState } from '../../../../test/render-app';
 import { fillField, goBack, pressButton } from '../../../../test/user-actions';
 import { listActions } from '../../../infrastructure/database/action-repository';
