@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
-import { getCollectionPath, getConceptPath } from '../navigation';
 import { STARTER_COLLECTION_ID } from '../../domain/collection';
 import { STARTER_INDEX } from '../../infrastructure/content/starter-index';
 import { ListCard } from '../../shared/components/list-card';
 import { ListRow } from '../../shared/components/list-row';
 import { joinLabels } from '../../shared/format/label-format';
+import { getCollectionPath, getConceptPath } from '../navigation';
 import { useReadingProgress } from '../queries/reading-queries';
 
 /** The thirty-day starter's next concept, from its first day until its last has been read. */

@@ -5,9 +5,9 @@ import { createAppStoreBilling } from './app-store-billing';
 import type { Billing } from './billing';
 import { createGooglePlayBilling } from './google-play-billing';
 import { addOfflineGuard } from './offline-guard';
-import { isOnline } from '../connectivity';
 import type { AppStoreModule } from '../../../modules/store-billing/src/app-store-module';
 import type { GooglePlayModule } from '../../../modules/store-billing/src/google-play-module';
+import { isOnline } from '../connectivity';
 
 const MODULE_NAME = 'StoreBilling';
 

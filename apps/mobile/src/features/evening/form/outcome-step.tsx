@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { EveningDay } from '../use-evening-day';
+import { ActionChips } from './action-chips';
 import { useCurrentTime } from '../../../application/current-time';
 import { FormChoiceGroup } from '../../../application/forms/form-choice-group';
 import type { FormDraft } from '../../../application/forms/form-draft';
@@ -17,7 +17,7 @@ import { Text } from '../../../shared/components/text';
 import { TrailingButtonRow } from '../../../shared/components/trailing-button-row';
 import { getMiddayLabel, NO_OUTCOME_LABEL } from '../../../shared/format/answer-labels';
 import { joinLabels } from '../../../shared/format/label-format';
-import { ActionChips } from './action-chips';
+import type { EveningDay } from '../use-evening-day';
 
 const DONE_CHOICES: Choice<DoneAnswer>[] = [
   { value: 'yes', label: 'Yes', dayStatus: 'done' },

@@ -1,4 +1,3 @@
-import type { EveningDay } from '../use-evening-day';
 import type { FormDraft } from '../../../application/forms/form-draft';
 import { useFormSubmit } from '../../../application/forms/use-form-submit';
 import {
@@ -9,6 +8,7 @@ import {
 import { replaceCustomAnswers } from '../../../infrastructure/database/custom-answer-repository';
 import { saveDayFields } from '../../../infrastructure/database/day-repository';
 import { createRecordId } from '../../../infrastructure/record-id';
+import type { EveningDay } from '../use-evening-day';
 
 export function useEveningSubmit(
   form: FormDraft<EveningFields>,

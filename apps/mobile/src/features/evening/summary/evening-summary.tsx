@@ -5,12 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { RecentDaysCard } from './recent-days-card';
 import { listSummaryItems } from './summary-items';
-import type { EveningDay } from '../use-evening-day';
 import { CheckInHeader } from '../../../application/components/check-in-header';
 import { SkylineScreen } from '../../../application/components/skyline-screen';
 import { closeScreen } from '../../../application/navigation';
-import { hasMentorContent } from '../mentor/mentor-request';
-import { MentorSheet } from '../mentor/mentor-sheet';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useFormDraftKeys } from '../../../application/queries/form-draft-queries';
 import { useProfile } from '../../../application/queries/profile-queries';
@@ -26,6 +23,9 @@ import { Notice } from '../../../shared/components/notice';
 import { TextButton } from '../../../shared/components/text-button';
 import { Timeline } from '../../../shared/components/timeline';
 import { MENTOR_REPLY_LABEL } from '../../../shared/format/answer-labels';
+import { hasMentorContent } from '../mentor/mentor-request';
+import { MentorSheet } from '../mentor/mentor-sheet';
+import type { EveningDay } from '../use-evening-day';
 
 interface EveningSummaryProps {
   day: EveningDay;

@@ -1,4 +1,3 @@
-import type { EveningDay } from '../use-evening-day';
 import type { DayEntry } from '../../../domain/day-entry';
 import { DAY_STATUS_LABELS, getEntryStatus } from '../../../domain/day-status';
 import type { TimelineItem } from '../../../shared/components/timeline';
@@ -12,6 +11,7 @@ import {
   listWorkItems,
 } from '../../../shared/format/day-timeline-items';
 import { joinLabels } from '../../../shared/format/label-format';
+import type { EveningDay } from '../use-evening-day';
 
 /** The whole day, with each evening answer as the label of the morning's words that it judges. */
 export function listSummaryItems(
