@@ -33,3 +33,13 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+/**
+ * As in both platforms' own type scales, headings grow less than body text, so that a long word
+ * still fits one line. A variant that is not listed has no limit.
+ */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.35,
+  title: 1.6,
+  heading: 1.55,
+};

@@ -1,4 +1,4 @@
-import { fontFamilies, spacing } from '@firsthand/design-tokens';
+import { fontFamilies, sizes, spacing } from '@firsthand/design-tokens';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
@@ -9,6 +9,7 @@ import { SaveErrorNotice } from '../../shared/components/save-error-notice';
 import { SwipeToRemove } from '../../shared/components/swipe-to-remove';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
+import { useIsLargeFont } from '../../shared/hooks/use-is-large-font';
 import { useCurrentTime } from '../current-time';
 import { useUpdateAction } from '../queries/action-queries';
 
@@ -19,6 +20,7 @@ interface ActionRowProps {
 
 /** A row of a `ListCard`. It owns its mutations, so another row's success cannot hide its failure. */
 export function ActionRow({ action, caption }: ActionRowProps) {
+  const isLargeFont = useIsLargeFont();
   const { today } = useCurrentTime();
   const { openEditSheet, removeAction } = useActionControls();
   const update = useUpdateAction(action.id);
@@ -29,6 +31,18 @@ export function ActionRow({ action, caption }: ActionRowProps) {
       if (nativeEvent.actionName === 'remove') removal.mutate(action.id);
     },
   };
+
+  const moveButton = isActionOverdue(action, today) && (
+    <Touchable
+      aria-label={`Move to today: ${action.text}`}
+      onPress={() => update.mutate({ date: today }, removal.reset)}
+      style={isLargeFont ? styles.stackedMoveButton : styles.inlineMoveButton}
+    >
+      <Text variant="caption" color="primary" style={styles.moveLabel}>
+        Move to today
+      </Text>
+    </Touchable>
+  );
 
   return (
     <>
@@ -57,18 +71,9 @@ export function ActionRow({ action, caption }: ActionRowProps) {
               {caption}
             </Text>
           </Touchable>
-          {isActionOverdue(action, today) && (
-            <Touchable
-              aria-label={`Move to today: ${action.text}`}
-              onPress={() => update.mutate({ date: today }, removal.reset)}
-              style={styles.moveButton}
-            >
-              <Text variant="caption" color="primary" style={styles.moveLabel}>
-                Move to today
-              </Text>
-            </Touchable>
-          )}
+          {!isLargeFont && moveButton}
         </View>
+        {isLargeFont && moveButton}
       </SwipeToRemove>
       {(update.hasError || removal.isError) && (
         <View style={styles.error}>
@@ -84,7 +89,8 @@ const styles = StyleSheet.create({
   fullWidth: { marginHorizontal: -spacing.lg },
   row: { flexDirection: 'row', paddingLeft: spacing.xs, paddingRight: spacing.lg },
   text: { flex: 1, paddingVertical: spacing.md },
-  moveButton: { maxWidth: '30%', justifyContent: 'center', marginLeft: spacing.sm },
+  stackedMoveButton: { alignSelf: 'flex-start', marginLeft: spacing.sm + sizes.touchTarget },
+  inlineMoveButton: { maxWidth: '30%', justifyContent: 'center', marginLeft: spacing.sm },
   moveLabel: { fontFamily: fontFamilies.sansSemiBold, textAlign: 'right' },
   error: { paddingBottom: spacing.md },
 });

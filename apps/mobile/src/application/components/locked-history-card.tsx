@@ -5,14 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../shared/components/badge';
 import { Card } from '../../shared/components/card';
 import { Text } from '../../shared/components/text';
+import { useIsLargeFont } from '../../shared/hooks/use-is-large-font';
 import { getPaywallPath } from '../navigation';
 
 /** Stands in for journal text outside the history window. `title` says what is locked. */
 export function LockedHistoryCard({ title }: { title: string }) {
+  const isLargeFont = useIsLargeFont();
   return (
     <Card onPress={() => router.navigate(getPaywallPath())} style={styles.card}>
-      <View style={styles.heading}>
-        <Text variant="label" style={styles.title}>
+      <View style={isLargeFont ? styles.stackedHeading : styles.inlineHeading}>
+        <Text variant="label" style={!isLargeFont && styles.inlineTitle}>
           {title}
         </Text>
         <Badge icon="lock" label="Plus" />
@@ -26,6 +28,7 @@ export function LockedHistoryCard({ title }: { title: string }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  stackedHeading: { alignItems: 'flex-start', gap: spacing.xs },
+  inlineHeading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inlineTitle: { flex: 1 },
 });

@@ -11,6 +11,9 @@ const LEADING_BUTTONS = {
   close: { icon: 'close', label: 'Close' },
 } as const;
 
+/** The header does not scroll, so a taller title would take its height from the page. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 interface ScreenHeaderProps {
   title?: string;
   leading?: keyof typeof LEADING_BUTTONS;
@@ -36,6 +39,7 @@ export function ScreenHeader({
       <Text
         variant="overline"
         color={isOverArtwork ? 'heroTextSecondary' : 'textTertiary'}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={styles.title}
       >
         {title}

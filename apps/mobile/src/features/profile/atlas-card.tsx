@@ -10,6 +10,7 @@ import { HeroCard } from '../../shared/components/hero-card';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
 import { formatCount, formatNumber } from '../../shared/format/number-format';
+import { useIsLargeFont } from '../../shared/hooks/use-is-large-font';
 
 const COUNT_LINKS = [
   { countKey: 'entryCount', singular: 'entry', plural: 'entries', path: '/history' },
@@ -27,14 +28,15 @@ interface AtlasCardProps {
 }
 
 export function AtlasCard({ counts, values }: AtlasCardProps) {
+  const isLargeFont = useIsLargeFont();
   const leadingValue = getLeadingValue(values);
   const countVariant = useDisplayVariant(counts.entryCount > MAX_DISPLAY_COUNT);
 
   return (
     <HeroCard style={styles.card}>
       <AtlasGlobe />
-      <View style={styles.headline}>
-        <Text variant="overline" color="heroLabel">
+      <View style={[styles.headline, !isLargeFont && styles.besideGlobe]}>
+        <Text variant="overline" color="heroLabel" style={isLargeFont && styles.besideGlobe}>
           Your atlas
         </Text>
         <Text variant="prose" color="heroText">
@@ -66,9 +68,9 @@ export function AtlasCard({ counts, values }: AtlasCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  headline: { gap: spacing.xs },
   // Reserves the globe's corner, so that no text crosses it.
-  headline: {
-    gap: spacing.xs,
+  besideGlobe: {
     minHeight: GLOBE_SIZE - spacing.xl - spacing.md,
     marginRight: GLOBE_SIZE - spacing.xl,
   },

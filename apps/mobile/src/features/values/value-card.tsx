@@ -8,6 +8,7 @@ import { Card } from '../../shared/components/card';
 import { ProgressBar } from '../../shared/components/progress-bar';
 import { Text } from '../../shared/components/text';
 import { formatNumber } from '../../shared/format/number-format';
+import { useIsLargeFont } from '../../shared/hooks/use-is-large-font';
 
 interface ValueCardProps {
   value: ValueWithUsage;
@@ -17,11 +18,12 @@ interface ValueCardProps {
 }
 
 export function ValueCard({ value, maxDayCount, onPress }: ValueCardProps) {
+  const isLargeFont = useIsLargeFont();
   const { today } = useCurrentTime();
   return (
     <Card onPress={onPress} style={styles.card}>
-      <View style={styles.row}>
-        <View style={styles.text}>
+      <View style={!isLargeFont && styles.row}>
+        <View style={!isLargeFont && styles.inlineText}>
           <Text variant="heading">{value.name}</Text>
           <Text variant="caption" color="textTertiary">
             {describeLastServed(value, today)}
@@ -42,6 +44,6 @@ export function ValueCard({ value, maxDayCount, onPress }: ValueCardProps) {
 const styles = StyleSheet.create({
   card: { gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  inlineText: { flex: 1 },
   count: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
 });

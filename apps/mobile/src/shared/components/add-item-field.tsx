@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from './button';
 import { TextField } from './text-field';
+import { useIsLargeFont } from '../hooks/use-is-large-font';
 import { useValidatedText } from '../hooks/use-validated-text';
 
 interface AddItemFieldProps {
@@ -16,10 +17,11 @@ interface AddItemFieldProps {
 
 /** The field at the top of a picker sheet that creates a new option. */
 export function AddItemField({ label, limit, validate, onAdd }: AddItemFieldProps) {
+  const isLargeFont = useIsLargeFont();
   const { fieldProps, submitText } = useValidatedText({ validate, onSubmit: onAdd });
   return (
-    <View style={styles.row}>
-      <View style={styles.field}>
+    <View style={isLargeFont ? styles.column : styles.row}>
+      <View style={!isLargeFont && styles.inlineField}>
         <TextField
           {...fieldProps}
           label={label}
@@ -38,5 +40,6 @@ export function AddItemField({ label, limit, validate, onAdd }: AddItemFieldProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  field: { flex: 1 },
+  column: { gap: spacing.sm },
+  inlineField: { flex: 1 },
 });

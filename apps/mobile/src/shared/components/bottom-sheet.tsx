@@ -2,7 +2,7 @@ import { radius, sizes, spacing, TRANSITION_DURATION_MS } from '@firsthand/desig
 import { useEffect, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Text } from './text';
+import { useIsLargeFont } from '../hooks/use-is-large-font';
 import { createStylesHook } from '../theme/theme';
 
 const ENTER_OFFSET = 320;
@@ -26,7 +27,7 @@ interface BottomSheetProps {
   isTitleHidden?: boolean;
   /** Called for a tap outside, a drag down and Android's back button. */
   onClose: () => void;
-  /** Stays below the scrolling content. */
+  /** Stays below the content, but scrolls with it while a large font shares the screen with the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -38,6 +39,9 @@ interface BottomSheetProps {
 export function BottomSheet({ title, isTitleHidden, onClose, footer, children }: BottomSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeFont = useIsLargeFont();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isFooterScrolling = isLargeFont && isKeyboardVisible;
   const offsetY = useSharedValue(ENTER_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -87,8 +91,9 @@ export function BottomSheet({ title, isTitleHidden, onClose, footer, children }:
                 </Text>
               )}
               {children}
+              {isFooterScrolling && footer}
             </ScrollView>
-            {!!footer && <View style={styles.content}>{footer}</View>}
+            {!!footer && !isFooterScrolling && <View style={styles.content}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

@@ -17,5 +17,5 @@ export function Footnote({ icon, text }: { icon: IconName; text: string }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

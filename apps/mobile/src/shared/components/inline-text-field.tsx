@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FieldMessage } from './field-message';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
+import { useIsLargeFont } from '../hooks/use-is-large-font';
 
 export interface InlineTextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** The accessible name. */
@@ -25,10 +26,11 @@ export function InlineTextField({
   error,
   ...inputProps
 }: InlineTextFieldProps) {
+  const isLargeFont = useIsLargeFont();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View>
-      <View style={styles.row}>
+      <View style={!isLargeFont && styles.row}>
         <Text
           aria-hidden
           variant="overline"
@@ -43,7 +45,7 @@ export function InlineTextField({
           isSingleParagraph
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={!isLargeFont && styles.inlineInput}
         />
       </View>
       <FieldMessage error={error} text={inputProps.value} limit={limit} />
@@ -54,5 +56,5 @@ export function InlineTextField({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   prefix: { paddingTop: spacing.lg },
-  input: { flex: 1 },
+  inlineInput: { flex: 1 },
 });

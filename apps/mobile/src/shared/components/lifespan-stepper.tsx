@@ -10,6 +10,7 @@ import { FieldMessage } from './field-message';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { TextInput } from './text-input';
+import { useIsLargeFont } from '../hooks/use-is-large-font';
 import { createStylesHook } from '../theme/theme';
 
 const LABEL = 'Lifespan to plan for';
@@ -26,6 +27,7 @@ interface LifespanStepperProps {
 /** A number of years that can be typed or stepped. */
 export function LifespanStepper({ value, error, onChange }: LifespanStepperProps) {
   const styles = useStyles();
+  const isLargeFont = useIsLargeFont();
   const { fontScale } = useWindowDimensions();
 
   function addYears(yearCount: number) {
@@ -39,7 +41,7 @@ export function LifespanStepper({ value, error, onChange }: LifespanStepperProps
       <FieldLabel label={LABEL} />
       <Card style={[styles.box, !!error && styles.invalid]}>
         <IconButton icon="subtract" label="One year less" onPress={() => addYears(-1)} />
-        <View style={styles.value}>
+        <View style={[styles.value, !isLargeFont && styles.inlineValue]}>
           <TextInput
             aria-label={LABEL}
             value={value}
@@ -49,9 +51,9 @@ export function LifespanStepper({ value, error, onChange }: LifespanStepperProps
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
-            style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
+            style={{ width: INPUT_WIDTH * fontScale, textAlign: isLargeFont ? 'center' : 'right' }}
           />
-          <Text variant="title" style={styles.unit}>
+          <Text variant="title" style={!isLargeFont && styles.inlineUnit}>
             years
           </Text>
         </View>
@@ -71,14 +73,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.sm,
   },
   invalid: { borderColor: colors.danger },
-  value: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: 6,
-  },
-  input: { textAlign: 'right' },
-  unit: { marginRight: spacing.lg },
+  value: { flex: 1, alignItems: 'center' },
+  inlineValue: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
+  inlineUnit: { marginRight: spacing.lg },
 }));

@@ -5,6 +5,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsLargeFont } from '../hooks/use-is-large-font';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -12,8 +13,10 @@ export interface ListRowProps extends AccessibilityProps {
   titleVariant?: TextVariant;
   overline?: string;
   subtitle?: string;
-  /** Short text at the end of the row, such as a count. */
+  /** Short text at the end of the row, such as a count. With a large font it moves below the title. */
   detail?: string;
+  /** Replaces the chevron, and moves as `detail` does. */
+  badge?: ReactNode;
   icon?: IconName;
   isDestructive?: boolean;
   /** Replaces the chevron of a row with `onPress`. Pass null for nothing. */
@@ -27,12 +30,24 @@ export function ListRow({
   overline,
   subtitle,
   detail,
+  badge,
   icon,
   isDestructive,
   onPress,
-  trailing = onPress && <Icon name="chevronRight" color="textTertiary" size={20} />,
+  trailing = onPress && !badge && <Icon name="chevronRight" color="textTertiary" size={20} />,
   ...accessibilityProps
 }: ListRowProps) {
+  const isLargeFont = useIsLargeFont();
+  const details = (
+    <>
+      {!!detail && (
+        <Text variant="caption" color="textTertiary" style={!isLargeFont && styles.inlineDetail}>
+          {detail}
+        </Text>
+      )}
+      {!!badge && <View style={isLargeFont && styles.stackedBadge}>{badge}</View>}
+    </>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accentText'} />}
@@ -50,12 +65,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isLargeFont && details}
       </View>
-      {!!detail && (
-        <Text variant="caption" color="textTertiary" style={styles.detail}>
-          {detail}
-        </Text>
-      )}
+      {!isLargeFont && details}
       {trailing}
     </>
   );
@@ -82,5 +94,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
-  detail: { maxWidth: '50%', textAlign: 'right' },
+  inlineDetail: { maxWidth: '50%', textAlign: 'right' },
+  stackedBadge: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

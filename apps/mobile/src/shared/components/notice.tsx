@@ -6,6 +6,7 @@ import { Text } from './text';
 import type { TextButtonProps } from './text-button';
 import { TrailingButtonRow } from './trailing-button-row';
 import { useAnnouncement } from '../hooks/use-announcement';
+import { useIsLargeFont } from '../hooks/use-is-large-font';
 import { createStylesHook } from '../theme/theme';
 
 interface NoticeProps {
@@ -17,12 +18,13 @@ interface NoticeProps {
 
 export function Notice({ message, variant = 'info', icon = variant, action }: NoticeProps) {
   const styles = useStyles();
+  const isLargeFont = useIsLargeFont();
   const isError = variant === 'error';
   useAnnouncement(isError ? message : undefined);
 
   return (
     <View style={[styles.notice, styles[variant]]}>
-      <Icon name={icon} color={isError ? 'danger' : 'accentText'} size={20} />
+      {!isLargeFont && <Icon name={icon} color={isError ? 'danger' : 'accentText'} size={20} />}
       <View style={styles.content}>
         <TrailingButtonRow action={action}>
           {isError ? (

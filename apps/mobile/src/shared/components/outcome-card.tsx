@@ -7,6 +7,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 import type { DayPart } from '../../domain/local-time';
 import { Skyline } from '../artwork/skyline';
+import { useIsLargeFont } from '../hooks/use-is-large-font';
 import { createStylesHook } from '../theme/theme';
 
 /** A longer title is set smaller, so that the card does not fill the screen. */
@@ -32,6 +33,7 @@ export function OutcomeCard({
   onPress,
 }: OutcomeCardProps) {
   const styles = useStyles();
+  const isLargeFont = useIsLargeFont();
   const skyline = <Skyline dayPart={dayPart} />;
   return (
     <HeroCard style={styles.card}>
@@ -52,10 +54,10 @@ export function OutcomeCard({
           {title}
         </Text>
       </View>
-      <View style={styles.footer}>
+      <View style={[styles.footer, isLargeFont && styles.aboveArtwork]}>
         {action && <Button {...action} variant="hero" />}
         {!action && !!ifThen && (
-          <View style={styles.ifThen}>
+          <View style={[styles.ifThen, !isLargeFont && styles.besideArtwork]}>
             <Text variant="proseItalicSmall" color="heroTextSecondary" numberOfLines={6}>
               {ifThen}
             </Text>
@@ -86,5 +88,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  ifThen: { marginRight: ARTWORK_CLEARANCE.width, pointerEvents: 'none' },
+  ifThen: { pointerEvents: 'none' },
+  besideArtwork: { marginRight: ARTWORK_CLEARANCE.width },
+  aboveArtwork: { paddingBottom: ARTWORK_CLEARANCE.height + spacing.lg },
 }));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
+import { useIsLargeFont } from '../hooks/use-is-large-font';
 
 interface ScreenTitleProps {
   title: string;
@@ -11,24 +12,34 @@ interface ScreenTitleProps {
 }
 
 export function ScreenTitle({ title, overline, trailing }: ScreenTitleProps) {
+  const isLargeFont = useIsLargeFont();
+  const isTitleBelowRow = isLargeFont && !!trailing;
+  const heading = (
+    <Text role="heading" variant="display">
+      {title}
+    </Text>
+  );
+
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
-        {!!overline && (
-          <Text variant="overline" color="accentText">
-            {overline}
-          </Text>
-        )}
-        <Text role="heading" variant="display">
-          {title}
-        </Text>
+    <View style={styles.block}>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          {!!overline && (
+            <Text variant="overline" color="accentText">
+              {overline}
+            </Text>
+          )}
+          {!isTitleBelowRow && heading}
+        </View>
+        {trailing}
       </View>
-      {trailing}
+      {isTitleBelowRow && heading}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: -spacing.xs },
+  block: { gap: spacing.xs, marginBottom: -spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1, gap: spacing.xs },
 });

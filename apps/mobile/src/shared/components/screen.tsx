@@ -8,16 +8,17 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeFont } from '../hooks/use-is-large-font';
 import { createStylesHook } from '../theme/theme';
 
 interface ScreenProps {
   /** Stays above the scrolling content. */
   header?: ReactNode;
-  /** Full-width artwork that scrolls with the content. */
+  /** A full-width block, usually artwork, that scrolls with the content. */
   banner?: ReactNode;
   /** Fills the status bar's area, to continue `banner` to the top edge. */
   statusBarColor?: string;
-  /** Stays below the scrolling content and above the keyboard. */
+  /** Stays below the scrolling content and, unless the font is large, above the keyboard. */
   footer?: ReactNode;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children?: ReactNode;
@@ -35,6 +36,8 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // With a large font, a footer above the keyboard would leave no room for the focused field.
+  const isFooterSticky = !useIsLargeFont();
 
   return (
     <View style={styles.screen}>
@@ -42,7 +45,7 @@ export function Screen({
       {header}
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + spacing.xl}
+        bottomOffset={(isFooterSticky ? footerHeight : 0) + spacing.xl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >
@@ -59,6 +62,7 @@ export function Screen({
       </KeyboardAwareScrollView>
       {!!footer && (
         <KeyboardStickyView
+          enabled={isFooterSticky}
           offset={{ opened: insets.bottom }}
           style={{ paddingBottom: insets.bottom }}
         >

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { TextInput } from './text-input';
+import { useIsLargeFont } from '../hooks/use-is-large-font';
 import { createStylesHook } from '../theme/theme';
 
 interface SearchFieldProps {
@@ -16,9 +17,10 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps) {
   const styles = useStyles();
+  const isLargeFont = useIsLargeFont();
   return (
     <View style={styles.field}>
-      <Icon name="search" color="textTertiary" size={20} />
+      {!isLargeFont && <Icon name="search" color="textTertiary" size={20} />}
       <TextInput
         aria-label={label}
         placeholder={label}

@@ -1,4 +1,4 @@
-import { spacing, typography, type TextVariant } from '@firsthand/design-tokens';
+import { maxFontScales, spacing, typography, type TextVariant } from '@firsthand/design-tokens';
 import type { Ref } from 'react';
 import {
   TextInput as NativeTextInput,
@@ -30,6 +30,7 @@ export function TextInput({
     <NativeTextInput
       placeholderTextColor={colors.textTertiary}
       cursorColor={colors.primary}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...(isSingleParagraph && { submitBehavior: 'blurAndSubmit', returnKeyType: 'done' })}
       {...inputProps}
       multiline={multiline}

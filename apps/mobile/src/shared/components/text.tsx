@@ -1,4 +1,9 @@
-import { typography, type ColorName, type TextVariant } from '@firsthand/design-tokens';
+import {
+  maxFontScales,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '@firsthand/design-tokens';
 import type { Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
@@ -12,7 +17,13 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', style, ...textProps }: TextProps) {
   const colors = useColors();
-  return <NativeText {...textProps} style={[styles[variant], { color: colors[color] }, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant]}
+      {...textProps}
+      style={[styles[variant], { color: colors[color] }, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create(typography);

@@ -1,6 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
-import type { EveningDay } from '../use-evening-day';
+import { AvoidedStep } from './avoided-step';
+import { CustomQuestionsStep } from './custom-questions-step';
+import { ObstacleStep } from './obstacle-step';
+import { OutcomeStep } from './outcome-step';
+import { StepTabs } from './step-tabs';
+import { StepTransition } from './step-transition';
+import { useEveningSteps } from './use-evening-steps';
+import { useEveningSubmit } from './use-evening-submit';
 import { CheckInHeader } from '../../../application/components/check-in-header';
 import type { FormDraft } from '../../../application/forms/form-draft';
 import { FormErrorNotice } from '../../../application/forms/form-error-notice';
@@ -16,14 +23,8 @@ import {
 import { ButtonRow } from '../../../shared/components/button-row';
 import { Screen } from '../../../shared/components/screen';
 import { TextButton } from '../../../shared/components/text-button';
-import { AvoidedStep } from './avoided-step';
-import { CustomQuestionsStep } from './custom-questions-step';
-import { ObstacleStep } from './obstacle-step';
-import { OutcomeStep } from './outcome-step';
-import { StepTabs } from './step-tabs';
-import { StepTransition } from './step-transition';
-import { useEveningSteps } from './use-evening-steps';
-import { useEveningSubmit } from './use-evening-submit';
+import { useIsLargeFont } from '../../../shared/hooks/use-is-large-font';
+import type { EveningDay } from '../use-evening-day';
 
 interface EveningEditorProps {
   day: EveningDay;
@@ -53,6 +54,8 @@ function EveningForm({
     askedQuestions.length > 0,
   );
   const { submitForm, hasSaveError } = useEveningSubmit(form, day, onSaved);
+  const isLargeFont = useIsLargeFont();
+  const stepTabs = <StepTabs steps={steps} currentStep={step} onSelect={showStep} />;
 
   function saveEvening() {
     submitForm();
@@ -70,9 +73,11 @@ function EveningForm({
             date={day.date}
             trailing={<TextButton label="Save" onPress={saveEvening} />}
           />
-          <StepTabs steps={steps} currentStep={step} onSelect={showStep} />
+          {!isLargeFont && stepTabs}
         </>
       }
+      // With a large font the tabs take two lines, so they scroll with the page.
+      banner={isLargeFont && stepTabs}
       footer={
         <>
           <FormErrorNotice form={form} hasSaveError={hasSaveError} />

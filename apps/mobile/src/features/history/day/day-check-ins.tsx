@@ -61,9 +61,7 @@ export function DayCheckIns({ day, goalTitle }: DayCheckInsProps) {
               icon={dayPart}
               title={`Add ${dayPart}`}
               subtitle={hasDraft ? 'Unsaved draft' : undefined}
-              trailing={
-                dayPart === 'morning' || isEntitled ? undefined : <Badge icon="lock" label="Plus" />
-              }
+              badge={dayPart !== 'morning' && !isEntitled && <Badge icon="lock" label="Plus" />}
               onPress={() => openCheckIn(dayPart)}
             />
           ))}

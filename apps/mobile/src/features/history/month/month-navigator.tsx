@@ -12,6 +12,9 @@ import { formatDate } from '../../../shared/format/date-format';
 import { PagerButtons } from '../pager-buttons';
 import { useFutureEntryDates } from '../use-future-entry-dates';
 
+/** Keeps "September" on one line beside the pager on the narrowest phone. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 interface MonthNavigatorProps {
   month: Period;
   onChange: (month: Period) => void;
@@ -40,7 +43,7 @@ export function MonthNavigator({ month, onChange }: MonthNavigatorProps) {
         onPress={openPicker}
         style={styles.titleButton}
       >
-        <Text variant="title" style={styles.title}>
+        <Text variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} style={styles.title}>
           {title}
         </Text>
         <Icon name="chevronDown" color="textSecondary" />

@@ -20,7 +20,7 @@ export function ComparisonList() {
             title={title}
             titleVariant="heading"
             subtitle={summary}
-            trailing={isEntitled ? undefined : <Badge icon="lock" label="Plus" />}
+            badge={!isEntitled && <Badge icon="lock" label="Plus" />}
             onPress={() => openPaidRoute(getComparisonPath(id))}
           />
         ))}

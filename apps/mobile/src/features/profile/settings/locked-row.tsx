@@ -17,7 +17,7 @@ export function LockedRow({ icon, title, nextPath }: LockedRowProps) {
       icon={icon}
       title={title}
       aria-label={joinLabels(title, 'Needs Plus')}
-      trailing={<Badge icon="lock" label="Plus" />}
+      badge={<Badge icon="lock" label="Plus" />}
       onPress={() => router.navigate(getPaywallPath(nextPath))}
     />
   );

@@ -1,7 +1,7 @@
 import { spacing } from '@firsthand/design-tokens';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCurrentTime } from '../../../application/current-time';
 import { getPaywallPath, getReviewPath } from '../../../application/navigation';
@@ -17,16 +17,14 @@ import { formatDate } from '../../../shared/format/date-format';
 import { joinLabels } from '../../../shared/format/label-format';
 import { formatPeriod, PERIOD_KIND_LABELS } from '../../../shared/format/period-format';
 import { formatStatusCounts } from '../../../shared/format/status-count-format';
+import { useIsLargeFont } from '../../../shared/hooks/use-is-large-font';
 import { describeEntryCount } from '../review-labels';
 import { StatusStrip } from '../status-strip';
-
-/** Above this scale the title needs the row's width, so the detail moves below it as text. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 /** Memoised because every check-in save refetches the list, and few of its rows change. */
 export const PeriodRow = memo(function PeriodRow({ overview }: { overview: PeriodOverview }) {
   const { today, timeZone } = useCurrentTime();
-  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const isLargeFont = useIsLargeFont();
   const { period, review, weekEntries } = overview;
   const isLocked = isReviewLocked(review, useAccess(), timeZone);
   const isDraft = review?.status === 'draft';
@@ -37,20 +35,23 @@ export const PeriodRow = memo(function PeriodRow({ overview }: { overview: Perio
   const title = formatPeriod(period, today);
   const detail = hasStatusStrip ? formatStatusCounts(statuses) : describeProgress(overview, today);
   const path = getReviewPath(period);
+  const draftBadge = isDraft && <Badge label="Draft" />;
 
   return (
     <ListRow
       overline={overline}
       title={title}
       titleVariant="proseSmall"
-      subtitle={isInline ? undefined : detail}
-      detail={isInline && !hasStatusStrip ? detail : undefined}
+      detail={isLargeFont || !hasStatusStrip ? detail : undefined}
+      badge={isLargeFont && draftBadge}
       aria-label={joinLabels(overline, title, detail, isDraft && 'Draft', isLocked && 'Locked')}
       onPress={() => router.navigate(isLocked ? getPaywallPath(path) : path)}
       trailing={
         <View style={styles.trailing}>
-          {isDraft && <Badge label="Draft" />}
-          {isInline && hasStatusStrip && <StatusStrip statuses={statuses} style={styles.strip} />}
+          {!isLargeFont && draftBadge}
+          {!isLargeFont && hasStatusStrip && (
+            <StatusStrip statuses={statuses} style={styles.strip} />
+          )}
           <Icon
             name={isLocked ? 'lock' : 'chevronRight'}
             color={isLocked ? 'accentText' : 'textTertiary'}

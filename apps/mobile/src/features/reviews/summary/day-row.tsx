@@ -10,9 +10,11 @@ import { Touchable } from '../../../shared/components/touchable';
 import { NO_OUTCOME_LABEL } from '../../../shared/format/answer-labels';
 import { formatDate } from '../../../shared/format/date-format';
 import { joinLabels } from '../../../shared/format/label-format';
+import { useIsLargeFont } from '../../../shared/hooks/use-is-large-font';
 
 /** One date in the summary of a week, a month or a year. */
 export function DayRow({ day: { date, status, outcome } }: { day: SummaryDay }) {
+  const isLargeFont = useIsLargeFont();
   const openDay = useOpenDay();
   const outcomeText = outcome === '' ? NO_OUTCOME_LABEL : outcome;
   const statusLabel = DAY_STATUS_LABELS[status];
@@ -22,16 +24,18 @@ export function DayRow({ day: { date, status, outcome } }: { day: SummaryDay }) 
   };
   const content = (
     <>
-      <Text variant="overline" color="textTertiary" style={styles.date}>
-        {formatDate(date, 'weekdayShort')} {formatDate(date, 'day')}
-      </Text>
-      <Text
-        variant={outcome ? 'proseSmall' : 'proseItalicSmall'}
-        color={outcome ? 'text' : 'textTertiary'}
-        style={styles.outcome}
-      >
-        {outcomeText ?? statusLabel}
-      </Text>
+      <View style={[styles.text, !isLargeFont && styles.inlineText]}>
+        <Text variant="overline" color="textTertiary" style={styles.date}>
+          {formatDate(date, 'weekdayShort')} {formatDate(date, 'day')}
+        </Text>
+        <Text
+          variant={outcome ? 'proseSmall' : 'proseItalicSmall'}
+          color={outcome ? 'text' : 'textTertiary'}
+          style={!isLargeFont && styles.inlineOutcome}
+        >
+          {outcomeText ?? statusLabel}
+        </Text>
+      </View>
       <DayStatusIcon status={status} />
     </>
   );
@@ -57,6 +61,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  text: { flex: 1 },
+  inlineText: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   date: { minWidth: 50 },
-  outcome: { flex: 1 },
+  inlineOutcome: { flex: 1 },
 });

@@ -8,11 +8,13 @@ import { Text } from '../../../shared/components/text';
 import { TextButton } from '../../../shared/components/text-button';
 import { joinLabels } from '../../../shared/format/label-format';
 import { formatCount } from '../../../shared/format/number-format';
+import { useIsLargeFont } from '../../../shared/hooks/use-is-large-font';
 
 const COLLAPSED_ROW_COUNT = 6;
 
 /** `counts` must be sorted by descending day count. */
 export function ValueCounts({ counts }: { counts: readonly ValueCount[] }) {
+  const isLargeFont = useIsLargeFont();
   const [isExpanded, setIsExpanded] = useState(false);
   const [leadingCount] = counts;
   if (!leadingCount) return null;
@@ -30,7 +32,7 @@ export function ValueCounts({ counts }: { counts: readonly ValueCount[] }) {
             aria-label={joinLabels(value.name, countLabel)}
             style={styles.row}
           >
-            <Text variant="bodyMedium" style={styles.name}>
+            <Text variant="bodyMedium" style={isLargeFont ? styles.stackedName : styles.inlineName}>
               {value.name}
             </Text>
             <View style={styles.bar}>
@@ -56,7 +58,8 @@ export function ValueCounts({ counts }: { counts: readonly ValueCount[] }) {
 const styles = StyleSheet.create({
   list: { gap: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  name: { minWidth: '38%', maxWidth: '100%' },
+  stackedName: { width: '100%' },
+  inlineName: { minWidth: '38%', maxWidth: '100%' },
   bar: { flexGrow: 1, flexBasis: '25%' },
   count: { minWidth: 58, textAlign: 'right' },
 });
