@@ -26,4 +26,7 @@ test('mentor', async ({ app, page }) => {
   await captureState(page, 'mentor-reply');
   await app.tapButton('Save to this day');
   await captureState(page, 'mentor-saved');
+  await app.openPath('/day/2027-01-12', { now: '2027-01-12T21:30:00Z' });
+  await app.getControl('button', 'Delete this reply').scrollIntoViewIfNeeded();
+  await captureState(page, 'day-mentor-reply');
 });

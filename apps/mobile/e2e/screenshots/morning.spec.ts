@@ -29,3 +29,9 @@ test('morning with the sample journal', async ({ app, page }) => {
   await app.fillField(OUTCOME_LABEL, buildText(201));
   await captureState(page, 'morning-longest');
 });
+
+test('morning with the question of a concept', async ({ app, page }) => {
+  await app.openPath('/morning?conceptId=value', { seed: 'empty' });
+  await expect(app.getText('To act on · Value')).toBeVisible();
+  await captureState(page, 'morning-concept-question');
+});

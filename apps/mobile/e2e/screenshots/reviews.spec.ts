@@ -59,6 +59,14 @@ test('a weekly review', async ({ app, page }) => {
   await captureState(page, 'review-delete-failed');
 });
 
+test('the ticked actions of a weekly review', async ({ app, page }) => {
+  await app.openPath('/review/week/2027-01-04', { seed: 'sample' });
+  await app.tapButton(/^Actions ticked/);
+  await expect(app.getText('Mon 4 Jan')).toBeVisible();
+  await scrollToTop(app.getControl('button', /^Actions ticked/));
+  await captureState(page, 'review-week-actions');
+});
+
 test('a weekly review with locked days', async ({ app, page }) => {
   await app.openPath('/review/week/2026-12-07', { seed: 'sample' });
   await scrollToTop(app.getText('The week as you wrote it'));

@@ -34,3 +34,13 @@ test('today for a subscriber', async ({ app, page }) => {
   await expect(app.getText('Finish yesterday’s evening')).toBeVisible();
   await captureState(page, 'today-unfinished-yesterday');
 });
+
+test('today with the starter in progress', async ({ app, page }) => {
+  await app.openPath('/collection/thirty-day-starter', { seed: 'empty' });
+  await app.tapButton('Start with Why Philosophy');
+  await app.tapButton('Back');
+  await expect(app.getText('1 of 30 read')).toBeVisible();
+  await app.openPath('/', { now: '2027-01-13T09:00:00Z' });
+  await app.getControl('button', /^Today’s concept/).scrollIntoViewIfNeeded();
+  await captureState(page, 'today-starter');
+});
