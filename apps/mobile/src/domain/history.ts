@@ -2,9 +2,7 @@ import { isDateLocked, type Access } from './access';
 import type { DayEntry } from './day-entry';
 import type { FormDraftKey } from './form-draft';
 import { addDays, type LocalDate } from './local-date';
-import type { DayPart } from './local-time';
-
-export const DAY_PARTS: readonly DayPart[] = ['morning', 'midday', 'evening'];
+import { DAY_PARTS } from './local-time';
 
 export interface HistoryDay {
   date: LocalDate;

@@ -8,6 +8,8 @@ export interface LocalTime {
 
 export type DayPart = 'morning' | 'midday' | 'evening';
 
+export const DAY_PARTS: readonly DayPart[] = ['morning', 'midday', 'evening'];
+
 export const DAY_PART_LABELS: Record<DayPart, string> = {
   morning: 'Morning',
   midday: 'Midday',

@@ -1,4 +1,3 @@
-import { DAY_PARTS } from './history';
 import {
   countFilledCells,
   getLivedPercent,
@@ -7,7 +6,7 @@ import {
   type Horizon,
 } from './horizon';
 import { getWeekdayIndex, type LocalDate } from './local-date';
-import { DAY_PART_LABELS, getLocalTime, type DayPart } from './local-time';
+import { DAY_PART_LABELS, DAY_PARTS, getLocalTime, type DayPart } from './local-time';
 
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 

@@ -22,8 +22,8 @@ import {
   type MorningAnswers,
 } from '../../domain/day-entry';
 import type { DayMetrics } from '../../domain/day-status';
-import { DAY_PARTS } from '../../domain/history';
 import { MAX_DATE, type DateRange, type LocalDate } from '../../domain/local-date';
+import { DAY_PARTS } from '../../domain/local-time';
 
 interface MonthEntryCount {
   monthStart: LocalDate;

@@ -5,8 +5,9 @@ import type { CustomAnswer } from '../../../domain/custom-question';
 import type { DayEntry } from '../../../domain/day-entry';
 import type { FormDraftKey } from '../../../domain/form-draft';
 import type { Action } from '../../../domain/goal';
-import { DAY_PARTS, isCheckInDraft } from '../../../domain/history';
+import { isCheckInDraft } from '../../../domain/history';
 import type { LocalDate } from '../../../domain/local-date';
+import { DAY_PARTS } from '../../../domain/local-time';
 import { listActions } from '../../../infrastructure/database/action-repository';
 import { listCustomAnswers } from '../../../infrastructure/database/custom-answer-repository';
 import {
