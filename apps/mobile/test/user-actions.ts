@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/shared/components/double-tap-guard';
 import { TAB_ROLE } from '../src/shared/components/tab-role';
 
 /** Enough for the longest chain of a render, a read and another render. */
@@ -16,6 +17,10 @@ export async function flushUpdates() {
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
   await flushUpdates();
+}
+
+export function waitForDoubleTapGuard() {
+  return advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }
 
 export async function pressElement(element) {

@@ -30,3 +30,10 @@ test('a pending purchase continues when the store approves it', async ({ app }) 
   await app.changeDevSettings({ ownedPlan: 'year' });
   await expect(app.getField(OUTCOME_LABEL)).toBeVisible();
 });
+
+test('acceptance 3: Evening opens the paywall for a free user', async ({ app }) => {
+  await app.openPath('/', { seed: 'empty' });
+  await app.tapButton(/^Evening/);
+
+  await expect(app.getText('Firsthand Plus')).toBeVisible();
+});

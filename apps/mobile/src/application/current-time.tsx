@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 
 import { useServices } from './services';
 import type { LocalDate } from '../domain/local-date';
@@ -12,6 +20,8 @@ interface CurrentTime {
   today: LocalDate;
   hour: number;
   timeZone: string;
+  /** For an event that can arrive before the foreground event. */
+  refreshTime: () => void;
 }
 
 const CurrentTimeContext = createContext<CurrentTime | null>(null);
@@ -20,20 +30,24 @@ const CurrentTimeContext = createContext<CurrentTime | null>(null);
 export function CurrentTimeProvider({ children }: { children: ReactNode }) {
   const { clock } = useServices();
   const [now, setNow] = useState(() => clock.getNow());
+  const refreshTime = useCallback(() => setNow(clock.getNow()), [clock]);
 
   useAppStateListener((status) => {
-    if (status === 'active') setNow(clock.getNow());
+    if (status === 'active') refreshTime();
   });
   // A widget's link arrives before the foreground event, and its check-in must open on today.
-  useDeepLinkListener(() => setNow(clock.getNow()));
+  useDeepLinkListener(refreshTime);
   useEffect(() => {
-    const timer = setTimeout(() => setNow(clock.getNow()), MINUTE_MS - (now.getTime() % MINUTE_MS));
+    const timer = setTimeout(refreshTime, MINUTE_MS - (now.getTime() % MINUTE_MS));
     return () => clearTimeout(timer);
-  }, [clock, now]);
+  }, [refreshTime, now]);
 
   const timeZone = clock.getTimeZone();
   const { date: today, hour } = getLocalTime(now, timeZone);
-  const currentTime = useMemo(() => ({ today, hour, timeZone }), [today, hour, timeZone]);
+  const currentTime = useMemo(
+    () => ({ today, hour, timeZone, refreshTime }),
+    [today, hour, timeZone, refreshTime],
+  );
   return <CurrentTimeContext value={currentTime}>{children}</CurrentTimeContext>;
 }
 

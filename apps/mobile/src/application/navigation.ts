@@ -15,6 +15,11 @@ export function getPaywallPath(nextPath?: string): string {
   return nextPath ? `/paywall?next=${encodeURIComponent(nextPath)}` : '/paywall';
 }
 
+/** Opens `path`, by way of the paywall when it is locked. */
+export function openRoute(path: string, { isLocked }: { isLocked: boolean }): void {
+  router.navigate(isLocked ? getPaywallPath(path) : path);
+}
+
 export function getCheckInPath(dayPart: DayPart, date: LocalDate): string {
   return `/${dayPart}?date=${date}`;
 }

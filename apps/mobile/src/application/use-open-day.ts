@@ -1,6 +1,4 @@
-import { router } from 'expo-router';
-
-import { getDayPath, getPaywallPath } from './navigation';
+import { getDayPath, openRoute } from './navigation';
 import { useAccess } from './queries/entitlement-queries';
 import { isDateLocked } from '../domain/access';
 import type { LocalDate } from '../domain/local-date';
@@ -8,8 +6,5 @@ import type { LocalDate } from '../domain/local-date';
 /** Returns a function that opens a day's detail, by way of the paywall when `date` is locked. */
 export function useOpenDay(): (date: LocalDate) => void {
   const access = useAccess();
-  return (date) => {
-    const path = getDayPath(date);
-    router.navigate(isDateLocked(date, access) ? getPaywallPath(path) : path);
-  };
+  return (date) => openRoute(getDayPath(date), { isLocked: isDateLocked(date, access) });
 }

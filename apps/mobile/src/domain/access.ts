@@ -1,5 +1,6 @@
 import type { Entitlement } from './entitlement';
 import { addDays, MIN_DATE, type LocalDate } from './local-date';
+import type { DayPart } from './local-time';
 
 export const FREE_HISTORY_DAY_COUNT = 30;
 
@@ -25,4 +26,13 @@ export function getFreeHistoryStart(today: LocalDate): LocalDate {
 
 export function isDateLocked(date: LocalDate, access: Access): boolean {
   return date < access.historyStart;
+}
+
+/** Only Morning is free. A draft begun with Plus can be finished after a lapse, so its text is not lost. */
+export function isCheckInLocked(
+  { dayPart, date, hasDraft }: { dayPart: DayPart; date: LocalDate; hasDraft: boolean },
+  access: Access,
+): boolean {
+  const isAvailable = dayPart === 'morning' || access.isEntitled || hasDraft;
+  return !isAvailable || isDateLocked(date, access);
 }

@@ -58,3 +58,7 @@ export function getRecentActionRange(today: LocalDate): DateRange {
 export function isActionOverdue(action: Action, today: LocalDate): boolean {
   return !action.done && action.date < today;
 }
+
+export function isGoalActive(goals: readonly Goal[], goalId: string | null): boolean {
+  return goals.some((goal) => goal.id === goalId && goal.status === 'active');
+}

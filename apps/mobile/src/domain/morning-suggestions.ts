@@ -1,7 +1,9 @@
 import type { DayEntry } from './day-entry';
+import { isGoalActive, type Goal } from './goal';
 import { EMPTY_MORNING_FIELDS, toMorningFields, type MorningFields } from './morning';
 import type { Review } from './review';
 import { sanitizeText } from './text';
+import type { Value } from './value';
 
 export interface MorningSuggestion {
   source: 'unfinishedDay' | 'unrecordedDay' | 'weeklyReview';
@@ -45,5 +47,19 @@ export function applySuggestion(
     obstacle: sanitizeText(fields.obstacle) ? fields.obstacle : suggested.obstacle,
     ifClause,
     thenClause,
+  };
+}
+
+/** Keeps a suggestion from selecting an archived value or a goal that has ended. */
+export function clearInactiveReferences(
+  entry: DayEntry,
+  values: readonly Value[],
+  goals: readonly Goal[],
+): DayEntry {
+  const isValueActive = values.some((value) => value.id === entry.valueId && !value.archived);
+  return {
+    ...entry,
+    valueId: isValueActive ? entry.valueId : null,
+    goalId: isGoalActive(goals, entry.goalId) ? entry.goalId : null,
   };
 }

@@ -13,16 +13,23 @@ export interface FillItem {
   target: FillTarget | null;
 }
 
-const TARGET_BY_DONE_ANSWER = { yes: 'done', partly: 'notDone', no: 'notDone' } as const;
-
+/** An outcome that was carried over and then finished is presorted only as done. */
 export function listFillItems(entries: readonly DayEntry[]): FillItem[] {
+  function getTarget({ date, outcome, evDone }: DayEntry): FillTarget | null {
+    if (evDone === 'yes') return 'done';
+    const isFinishedLater = entries.some(
+      (entry) => entry.date > date && entry.outcome === outcome && entry.evDone === 'yes',
+    );
+    return evDone === null || isFinishedLater ? null : 'notDone';
+  }
+
   return entries
     .filter((entry) => entry.outcome !== '')
-    .map(({ date, outcome, evDone }) => ({
-      date,
-      outcome,
-      isPartlyDone: evDone === 'partly',
-      target: evDone && TARGET_BY_DONE_ANSWER[evDone],
+    .map((entry) => ({
+      date: entry.date,
+      outcome: entry.outcome,
+      isPartlyDone: entry.evDone === 'partly',
+      target: getTarget(entry),
     }));
 }
 

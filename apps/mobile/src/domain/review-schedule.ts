@@ -8,6 +8,7 @@ export interface PeriodOverview {
   period: Period;
   review: ReviewMetadata | null;
   entryCount: number;
+  hasFormDraft: boolean;
   /** Empty for a month or a year. */
   weekEntries: Pick<DayEntry, 'date' | 'evDone'>[];
 }
@@ -55,12 +56,12 @@ export function isReviewWritable(
 
 /** The last ended week needs no entry, provided that the journal existed when it began. */
 export function isReviewPending(
-  { period, review, entryCount }: PeriodOverview,
+  { period, review, entryCount, hasFormDraft }: PeriodOverview,
   { today, journalStart }: ScheduleDates,
 ): boolean {
   if (period.end >= today) return false;
   if (review) return review.status === 'draft';
-  if (entryCount > 0) return true;
+  if (entryCount > 0 || hasFormDraft) return true;
   return isSamePeriod(period, getLastEndedWeek(today)) && journalStart <= period.start;
 }
 

@@ -119,3 +119,11 @@ describe('filling from days', () => {
     expect(fillFields(filledFields, entries)).toEqual(filledFields);
   });
 });
+test('an outcome finished on a later day is not presorted as not done', () => {
+  const entries = [
+    buildDay('2027-01-04', { outcome: 'Send the drawings', evDone: 'no' }),
+    buildDay('2027-01-05', { outcome: 'Send the drawings', evDone: 'yes' }),
+  ];
+
+  expect(listFillItems(entries).map(({ target }) => target)).toEqual([null, 'done']);
+});

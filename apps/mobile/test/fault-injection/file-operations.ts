@@ -20,7 +20,7 @@ export const FILE_OPERATIONS = {
     };
   },
 
-  /** Takes the steps of `useJournalImport`, which cancels unwritten drafts even if it then fails. */
+  /** Takes the steps of `useJournalImport`. */
   importJournal({ app, model, exportedFiles }) {
     const file = exportedFiles.at(-1);
     if (!file) return null;
@@ -28,14 +28,12 @@ export const FILE_OPERATIONS = {
       formKeys: FORM_KEYS,
       async run() {
         const { journal } = parseExportText(file.text);
-        app.draftWriter.cancelAllWrites();
-        await app.database.write((sql) => replaceJournal(sql, journal));
+        await app.draftWriter.discardWritesWith(() =>
+          app.database.write((sql) => replaceJournal(sql, journal)),
+        );
         app.removedActions = [];
       },
       onSuccess: () => Object.assign(model, JSON.parse(file.modelJson)),
-      onFailure() {
-        model.drafts = { ...model.storedDrafts };
-      },
     };
   },
 };

@@ -32,7 +32,14 @@ export function ActionRow({ action, caption }: ActionRowProps) {
     },
   };
 
-  const moveButton = isActionOverdue(action, today) && (
+  const isOverdue = isActionOverdue(action, today);
+
+  /** An overdue action that is ticked was done today, so it moves to today. */
+  function setDone(done: boolean) {
+    update.mutate(isOverdue ? { done, date: today } : { done }, removal.reset);
+  }
+
+  const moveButton = isOverdue && (
     <Touchable
       aria-label={`Move to today: ${action.text}`}
       onPress={() => update.mutate({ date: today }, removal.reset)}
@@ -56,7 +63,7 @@ export function ActionRow({ action, caption }: ActionRowProps) {
             {...removalAccessibilityProps}
             label={action.text}
             isChecked={action.done}
-            onChange={(done) => update.mutate({ done }, removal.reset)}
+            onChange={setDone}
           />
           <Touchable
             {...removalAccessibilityProps}

@@ -7,15 +7,15 @@ interface AccessGateProps {
   isLocked: boolean;
   /** The guarded screen's own path, which a purchase continues to. */
   path: string;
+  /** Keeps an admitted screen open when it becomes locked, so that its form can still save. */
+  hasOpenForm?: boolean;
   children: ReactNode;
 }
 
-/**
- * Sends a deep link to a locked screen to the paywall. A screen that was admitted stays open, so
- * that its form can still save after a lapse or after its date leaves the history window.
- */
-export function AccessGate({ isLocked, path, children }: AccessGateProps) {
+/** Replaces a locked screen with the paywall. */
+export function AccessGate({ isLocked, path, hasOpenForm, children }: AccessGateProps) {
   const [admittedPath, setAdmittedPath] = useState<string>();
   if (!isLocked && admittedPath !== path) setAdmittedPath(path);
-  return isLocked && admittedPath !== path ? <Redirect href={getPaywallPath(path)} /> : children;
+  const isAdmitted = !isLocked || (hasOpenForm && admittedPath === path);
+  return isAdmitted ? children : <Redirect href={getPaywallPath(path)} />;
 }

@@ -1,14 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { isDateLocked } from '../../domain/access';
+import { isCheckInLocked } from '../../domain/access';
 import { isLocalDate, type LocalDate } from '../../domain/local-date';
 import type { DayPart } from '../../domain/local-time';
 import { useCurrentTime } from '../current-time';
 import { getCheckInPath } from '../navigation';
 import { AccessGate } from './access-gate';
 import { NotFoundScreen } from './not-found-screen';
+import { Screen } from '../../shared/components/screen';
 import { useAccess } from '../queries/entitlement-queries';
+import { useHasFormDraft } from '../queries/form-draft-queries';
 
 interface CheckInRouteProps {
   dayPart: DayPart;
@@ -20,7 +22,6 @@ interface CheckInRouteProps {
 /** Resolves and guards a check-in's date. The date stays as it opened when midnight passes. */
 export function CheckInRoute({ dayPart, defaultDate, children }: CheckInRouteProps) {
   const { today } = useCurrentTime();
-  const access = useAccess();
   const [openingDate] = useState(defaultDate ?? today);
   const { date = openingDate } = useLocalSearchParams();
   // Travel west can move today back while a form is open; that must not close the form.
@@ -28,10 +29,30 @@ export function CheckInRoute({ dayPart, defaultDate, children }: CheckInRoutePro
   if (today > latestToday) setLatestToday(today);
 
   if (!isLocalDate(date) || date > latestToday) return <NotFoundScreen />;
-  const isLocked = dayPart === 'morning' ? isDateLocked(date, access) : !access.isEntitled;
   return (
-    <AccessGate isLocked={isLocked} path={getCheckInPath(dayPart, date)}>
-      <Fragment key={date}>{children(date)}</Fragment>
+    <CheckInGate key={date} dayPart={dayPart} date={date}>
+      {children(date)}
+    </CheckInGate>
+  );
+}
+
+interface CheckInGateProps {
+  dayPart: DayPart;
+  date: LocalDate;
+  children: ReactNode;
+}
+
+function CheckInGate({ dayPart, date, children }: CheckInGateProps) {
+  const access = useAccess();
+  const hasDraft = useHasFormDraft({ kind: dayPart, date });
+  if (hasDraft === undefined) return <Screen />;
+  return (
+    <AccessGate
+      isLocked={isCheckInLocked({ dayPart, date, hasDraft }, access)}
+      path={getCheckInPath(dayPart, date)}
+      hasOpenForm
+    >
+      {children}
     </AccessGate>
   );
 }

@@ -2,8 +2,8 @@ import { spacing } from '@firsthand/design-tokens';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '../../shared/components/badge';
 import { Card } from '../../shared/components/card';
+import { PlusBadge } from '../../shared/components/plus-badge';
 import { Text } from '../../shared/components/text';
 import { useIsLargeFont } from '../../shared/hooks/use-is-large-font';
 import { getPaywallPath } from '../navigation';
@@ -17,7 +17,7 @@ export function LockedHistoryCard({ title }: { title: string }) {
         <Text variant="label" style={!isLargeFont && styles.inlineTitle}>
           {title}
         </Text>
-        <Badge icon="lock" label="Plus" />
+        <PlusBadge />
       </View>
       <Text variant="caption" color="textTertiary">
         What you wrote is kept on this phone and is always in your export.

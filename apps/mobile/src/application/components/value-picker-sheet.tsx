@@ -1,10 +1,8 @@
 import { TEXT_LIMITS } from '../../domain/text';
 import { validateValueName, type ValueWithUsage } from '../../domain/value';
-import { AddItemField } from '../../shared/components/add-item-field';
-import { BottomSheet } from '../../shared/components/bottom-sheet';
 import { ListCard } from '../../shared/components/list-card';
 import { OptionRow } from '../../shared/components/option-row';
-import { SaveErrorNotice } from '../../shared/components/save-error-notice';
+import { PickerSheet } from '../../shared/components/picker-sheet';
 import { ValueIdeas } from '../../shared/components/value-ideas';
 import { formatCount } from '../../shared/format/number-format';
 import { useAddValue } from '../queries/value-queries';
@@ -21,14 +19,15 @@ export function ValuePickerSheet({ values, selectedId, onSelect, onClose }: Valu
   const addAndSelect = (name: string) => addValue.mutate(name, onSelect);
 
   return (
-    <BottomSheet title="Choose a value" onClose={onClose}>
-      <AddItemField
-        label="Name a new value"
-        limit={TEXT_LIMITS.name}
-        validate={validateValueName}
-        onAdd={addAndSelect}
-      />
-      {addValue.hasError && <SaveErrorNotice />}
+    <PickerSheet
+      title="Choose a value"
+      addLabel="Name a new value"
+      limit={TEXT_LIMITS.name}
+      validate={validateValueName}
+      onAdd={addAndSelect}
+      hasSaveError={addValue.hasError}
+      onClose={onClose}
+    >
       <ListCard variant="inset">
         {values.map(({ id, name, dayCount }) => (
           <OptionRow
@@ -41,6 +40,6 @@ export function ValuePickerSheet({ values, selectedId, onSelect, onClose }: Valu
         ))}
       </ListCard>
       <ValueIdeas existingValues={values} onSelect={addAndSelect} />
-    </BottomSheet>
+    </PickerSheet>
   );
 }

@@ -72,7 +72,7 @@ test('text typed during a write is stored by the next one', async () => {
 
 describe.each([
   ['cancelWrite', () => writer.cancelWrite(MORNING_KEY)],
-  ['cancelAllWrites', () => writer.cancelAllWrites()],
+  ['discardWritesWith', () => writer.discardWritesWith(async () => undefined)],
 ])('%s', (_name, cancelDraft) => {
   test('skips a write that is already queued', async () => {
     const queuedWrite = writer.flushWrites();
@@ -117,4 +117,14 @@ describe('after a failed write', () => {
     expect(await readDraft()).toEqual(FIELDS);
     expect(hasWriteError()).toBe(false);
   });
+});
+
+test('a failed discardWritesWith task restores the pending draft', async () => {
+  const key = { kind: 'evening', date: '2027-01-12' };
+  writer.scheduleWrite(key, { avoided: 'The call' });
+
+  await expect(
+    writer.discardWritesWith(() => Promise.reject(new Error('disk full'))),
+  ).rejects.toThrow('disk full');
+  expect(writer.getPendingFields(key)).toEqual({ avoided: 'The call' });
 });

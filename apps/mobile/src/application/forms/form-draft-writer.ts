@@ -19,7 +19,8 @@ export interface FormDraftWriter {
   getPendingFields(key: FormDraftKey): object | null | undefined;
   flushWrites(): Promise<void>;
   cancelWrite(key: FormDraftKey): void;
-  cancelAllWrites(): void;
+  /** Cancels every pending write for `task`, which deletes the stored drafts. A failure restores them. */
+  discardWritesWith(task: () => Promise<void>): Promise<void>;
 }
 
 function serializeDraftKey({ kind, date }: FormDraftKey): string {
@@ -55,21 +56,30 @@ export function createFormDraftWriter(database: Database, onWritten: () => void)
     }
   }
 
+  function scheduleWrite(key: FormDraftKey, fields: object | null) {
+    pendingWrites.set(serializeDraftKey(key), { key, fields });
+    timer ??= setTimeout(() => void flushWrites(), DRAFT_WRITE_DELAY_MS);
+  }
+
   return {
     status,
-    scheduleWrite(key, fields) {
-      pendingWrites.set(serializeDraftKey(key), { key, fields });
-      timer ??= setTimeout(() => void flushWrites(), DRAFT_WRITE_DELAY_MS);
-    },
+    scheduleWrite,
     getPendingFields: (key) => pendingWrites.get(serializeDraftKey(key))?.fields,
     flushWrites,
     cancelWrite(key) {
       pendingWrites.delete(serializeDraftKey(key));
       if (pendingWrites.size === 0) status.setState({ hasWriteError: false });
     },
-    cancelAllWrites() {
+    async discardWritesWith(task) {
+      const cancelledWrites = [...pendingWrites.values()];
       pendingWrites.clear();
       status.setState({ hasWriteError: false });
+      try {
+        await task();
+      } catch (error) {
+        for (const { key, fields } of cancelledWrites) scheduleWrite(key, fields);
+        throw error;
+      }
     },
   };
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { createFormDraft, type FormDraft, type FormRules } from './form-draft';
 import { useFormDraftWriter } from './form-draft-writer-provider';
+import { findOpenForm, registerOpenForm } from './open-forms';
 import type { FormDraftKey } from '../../domain/form-draft';
 import { findFormDraft } from '../../infrastructure/database/form-draft-repository';
 import { createRecordId } from '../../infrastructure/record-id';
@@ -32,9 +33,13 @@ export function useFormDraft<Fields extends object>(
   });
 
   useEffect(() => () => void writer.flushWrites(), [writer]);
+  useEffect(() => form && registerOpenForm(form), [form]);
 
   if (!form && savedFields !== undefined && restoredFields !== undefined) {
-    setForm(createFormDraft({ key, savedFields, restoredFields, rules, writer }));
+    setForm(
+      findOpenForm<Fields>(key) ??
+        createFormDraft({ key, savedFields, restoredFields, rules, writer }),
+    );
   }
   return form;
 }

@@ -12,12 +12,12 @@ import { useCurrentTime } from '../current-time';
 export function ExportSummaryCard({ exportedAt, journal }: JournalExport) {
   const { timeZone } = useCurrentTime();
   const date = getTimestampDate(exportedAt, timeZone);
-  const counts = {
-    Entries: journal.days.length,
-    Values: journal.values.length,
-    Goals: journal.goals.length,
-    Reviews: journal.reviews.length,
-  };
+  const counts = [
+    { singular: 'Entry', plural: 'Entries', count: journal.days.length },
+    { singular: 'Value', plural: 'Values', count: journal.values.length },
+    { singular: 'Goal', plural: 'Goals', count: journal.goals.length },
+    { singular: 'Review', plural: 'Reviews', count: journal.reviews.length },
+  ];
 
   return (
     <Card variant="inset" style={styles.card}>
@@ -25,17 +25,17 @@ export function ExportSummaryCard({ exportedAt, journal }: JournalExport) {
         Exported {formatDate(date, 'dayMonthYear')}
       </Text>
       <View style={styles.counts}>
-        {Object.entries(counts).map(([label, count]) => (
+        {counts.map(({ singular, plural, count }) => (
           <View
-            key={label}
+            key={plural}
             accessible
             role="group"
-            aria-label={`${label} in the export: ${formatNumber(count)}`}
+            aria-label={`${plural} in the export: ${formatNumber(count)}`}
             style={styles.count}
           >
             <Text variant="title">{formatNumber(count)}</Text>
             <Text variant="caption" color="textTertiary">
-              {label}
+              {count === 1 ? singular : plural}
             </Text>
           </View>
         ))}

@@ -1,10 +1,12 @@
 import { ExportFirstButton } from './export-first-button';
 import { ValidationProgress, WriteProgress } from './import-progress';
 import type { ImportState } from './use-journal-import';
+import { FREE_HISTORY_DAY_COUNT } from '../../domain/access';
 import { Footnote } from '../../shared/components/footnote';
 import { Notice } from '../../shared/components/notice';
 import { Text } from '../../shared/components/text';
 import { formatJournalCounts } from '../../shared/format/journal-counts-format';
+import { useAccess } from '../queries/entitlement-queries';
 import { useJournalCounts } from '../queries/journal-count-queries';
 
 interface ImportStepContentProps {
@@ -13,6 +15,7 @@ interface ImportStepContentProps {
 }
 
 export function ImportStepContent({ state, isReplacingRecords }: ImportStepContentProps) {
+  const { isEntitled } = useAccess();
   const currentCounts = useJournalCounts();
   const countsLabel = currentCounts && formatJournalCounts(currentCounts);
 
@@ -40,6 +43,12 @@ export function ImportStepContent({ state, isReplacingRecords }: ImportStepConte
             icon="info"
             text="Your profile comes from the file too. Reminders and the mentor will be off."
           />
+          {!isEntitled && (
+            <Footnote
+              icon="lock"
+              text={`Every day is imported. Without Plus, the last ${FREE_HISTORY_DAY_COUNT} are shown.`}
+            />
+          )}
           {isReplacingRecords && (
             <>
               <Text variant="bodyMedium">

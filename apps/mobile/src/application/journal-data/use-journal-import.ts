@@ -50,9 +50,10 @@ export function useJournalImport() {
     const showProgress = (progressRatio: number) =>
       setState({ step: 'writing', content, progressRatio });
     showProgress(0);
-    draftWriter.cancelAllWrites();
     try {
-      await database.write((sql) => replaceJournal(sql, content.journal, showProgress));
+      await draftWriter.discardWritesWith(() =>
+        database.write((sql) => replaceJournal(sql, content.journal, showProgress)),
+      );
     } catch {
       return { step: 'confirming', content, hasSaveError: true };
     }

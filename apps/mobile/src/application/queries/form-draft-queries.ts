@@ -1,4 +1,5 @@
 import { useDatabaseQuery } from './use-database-query';
+import type { FormDraftKey } from '../../domain/form-draft';
 import type { DateRange } from '../../domain/local-date';
 import { listFormDraftKeys } from '../../infrastructure/database/form-draft-repository';
 
@@ -8,4 +9,8 @@ export function useFormDraftKeys(range: DateRange) {
     tables: ['form_drafts'],
     read: (sql) => listFormDraftKeys(sql, range),
   });
+}
+
+export function useHasFormDraft({ kind, date }: FormDraftKey): boolean | undefined {
+  return useFormDraftKeys({ start: date, end: date })?.some((key) => key.kind === kind);
 }

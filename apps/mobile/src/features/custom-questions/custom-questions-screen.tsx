@@ -19,7 +19,7 @@ export function CustomQuestionsScreen() {
   const { isEntitled } = useAccess();
   const questions = useQuestionsWithUsage();
   return (
-    <AccessGate isLocked={!isEntitled} path="/custom-questions">
+    <AccessGate isLocked={!isEntitled} path="/custom-questions" hasOpenForm>
       {questions ? <CustomQuestionsEditor questions={questions} /> : <Screen />}
     </AccessGate>
   );

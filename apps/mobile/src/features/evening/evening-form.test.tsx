@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { SAVE_ERROR, TODAY } from '../../../test/constants';
@@ -20,6 +21,7 @@ import {
   pressButton,
   pressRadio,
   pressTab,
+  waitForDoubleTapGuard,
 } from '../../../test/user-actions';
 import { listCustomAnswers } from '../../infrastructure/database/custom-answer-repository';
 import { TAB_ROLE } from '../../shared/components/tab-role';
@@ -220,6 +222,7 @@ describe('saving', () => {
     const app = await openEvening({ journal: { customQuestions: [QUESTION] } });
     await pressTab('Yours');
     fillField(QUESTION.text, 'The walk');
+    await waitForDoubleTapGuard();
     await pressButton('Close the day');
 
     expect(await app.database.read((sql) => listCustomAnswers(sql, TODAY))).toMatchObject([
@@ -273,10 +276,36 @@ describe('saving', () => {
     await openEvening();
     await pressRadio('Yes');
     await pressTab('Avoided');
+    await waitForDoubleTapGuard();
     await pressButton('Close the day');
     await pressButton('Done');
 
     expect(screen.getByText('Day closed.')).toBeVisible();
+  });
+
+  test('an Evening lower in the stack does not overwrite one opened above it', async () => {
+    const app = await openEvening();
+    await pressRadio('Yes');
+    act(() => router.push(`/evening?date=${TODAY}`));
+    await flushUpdates();
+    fillField('Work completed', 'Drew the plans');
+    await pressButton('Save');
+    await waitForDoubleTapGuard();
+    await pressButton('Done');
+    await pressButton('Save');
+
+    expect(await readEntry(app)).toMatchObject({ evDone: 'yes', workDone: 'Drew the plans' });
+  });
+
+  test('a draft can be reopened after Plus lapses', async () => {
+    const app = await openEvening();
+    fillField('Work completed', 'Drew the plans');
+    await pressButton('Close');
+    app.billing.store.setState({ ownedPlan: null });
+    await flushUpdates();
+    await pressButton(/^Evening/);
+
+    expect(screen.getByLabelText('Work completed')).toHaveDisplayValue('Drew the plans');
   });
 
   test('an open form still saves after Plus lapses', async () => {

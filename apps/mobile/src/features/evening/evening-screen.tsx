@@ -7,20 +7,23 @@ import { useCurrentTime } from '../../application/current-time';
 import { useDayEntry } from '../../application/queries/day-queries';
 import { getEveningDate } from '../../domain/evening';
 import type { LocalDate } from '../../domain/local-date';
+import { MORNING_START_HOUR } from '../../domain/local-time';
 import { Notice } from '../../shared/components/notice';
 import { Screen } from '../../shared/components/screen';
 import { formatDate } from '../../shared/format/date-format';
 
 export function EveningScreen() {
+  const currentTime = useCurrentTime();
   // Both are fixed on opening, so neither midnight nor a new entry moves the open check-in.
-  const [{ today, hour }] = useState(useCurrentTime());
+  const [{ today, hour }] = useState(currentTime);
   const [defaultDate, setDefaultDate] = useState<LocalDate>();
   const todayEntry = useDayEntry(today);
   if (!defaultDate && todayEntry !== undefined)
     setDefaultDate(getEveningDate(today, hour, todayEntry));
   if (!defaultDate) return <Screen />;
 
-  const isAfterMidnight = defaultDate !== today;
+  const isAfterMidnight =
+    defaultDate !== today && currentTime.today === today && currentTime.hour < MORNING_START_HOUR;
   return (
     <CheckInRoute dayPart="evening" defaultDate={defaultDate}>
       {(date) => (

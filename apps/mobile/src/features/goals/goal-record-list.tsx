@@ -1,9 +1,8 @@
-import { spacing } from '@firsthand/design-tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { GoalDayRow } from './goal-day-row';
 import { ActionRow } from '../../application/actions/action-row';
+import { HistoryListCell } from '../../application/components/history-list-cell';
 import { LockedHistoryCard } from '../../application/components/locked-history-card';
 import { ScreenHeader } from '../../application/components/screen-header';
 import { useCurrentTime } from '../../application/current-time';
@@ -11,7 +10,6 @@ import { useAccess } from '../../application/queries/entitlement-queries';
 import { isDateLocked } from '../../domain/access';
 import type { DayEntry } from '../../domain/day-entry';
 import type { Action } from '../../domain/goal';
-import { ListCardCell } from '../../shared/components/list-card-cell';
 import { ListScreen } from '../../shared/components/list-screen';
 import { formatActionDate } from '../../shared/format/action-date-format';
 import { formatCount } from '../../shared/format/number-format';
@@ -43,10 +41,7 @@ export function GoalRecordList({
   const firstLockedIndex = records.findIndex(({ date }) => isDateLocked(date, access));
   const hasLockedActions = firstLockedIndex !== -1 && records.some(isAction);
   const rows = hasLockedActions ? records.slice(0, firstLockedIndex) : records;
-
-  function renderLockedCard(noun: string) {
-    return <LockedHistoryCard title={formatCount(totalCount - firstLockedIndex, noun)} />;
-  }
+  const lockedCount = totalCount - firstLockedIndex;
 
   return (
     <ListScreen
@@ -54,28 +49,25 @@ export function GoalRecordList({
       data={rows}
       keyExtractor={(record) => (isAction(record) ? record.id : record.date)}
       onEndReached={hasLockedActions ? undefined : onEndReached}
-      listFooter={hasLockedActions && renderLockedCard('earlier action')}
+      listFooter={
+        hasLockedActions && <LockedHistoryCard title={formatCount(lockedCount, 'earlier action')} />
+      }
       renderItem={({ item, index }) => (
-        <>
-          {index === firstLockedIndex && (
-            <View style={styles.lockedCard}>{renderLockedCard('earlier day')}</View>
+        <HistoryListCell
+          index={index}
+          itemCount={rows.length}
+          firstLockedIndex={firstLockedIndex}
+          lockedTitle={formatCount(lockedCount, 'earlier day')}
+        >
+          {isAction(item) ? (
+            <ActionRow action={item} caption={formatActionDate(item.date, today)} />
+          ) : (
+            <GoalDayRow entry={item} isLocked={isDateLocked(item.date, access)} />
           )}
-          <ListCardCell
-            isFirst={index === 0 || index === firstLockedIndex}
-            isLast={index === rows.length - 1 || index === firstLockedIndex - 1}
-          >
-            {isAction(item) ? (
-              <ActionRow action={item} caption={formatActionDate(item.date, today)} />
-            ) : (
-              <GoalDayRow entry={item} isLocked={isDateLocked(item.date, access)} />
-            )}
-          </ListCardCell>
-        </>
+        </HistoryListCell>
       )}
     >
       {children}
     </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({ lockedCard: { marginVertical: spacing.md } });

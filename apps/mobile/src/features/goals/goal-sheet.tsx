@@ -1,4 +1,5 @@
 import { spacing } from '@firsthand/design-tokens';
+import isDeepEqual from 'fast-deep-equal';
 import { StyleSheet, View } from 'react-native';
 
 import { GOAL_STATUS_OPTIONS } from './goal-labels';
@@ -39,7 +40,7 @@ export function GoalSheet({ goal, values, onClose }: GoalSheetProps) {
     <FormSheet
       title={goal ? 'Edit goal' : 'New goal'}
       submitLabel={goal ? 'Save' : 'Add goal'}
-      isEdited={fields.title !== initialFields.title}
+      isEdited={!isDeepEqual(fields, initialFields)}
       hasSaveError={hasError}
       onSubmit={submitFields}
       onClose={onClose}

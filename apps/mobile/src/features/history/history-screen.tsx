@@ -34,7 +34,7 @@ export function HistoryScreen() {
   const { results = [], terms = [] } = search ?? {};
   return (
     <ListScreen
-      header={<ScreenHeader title="Journal" />}
+      header={<ScreenHeader title="History" />}
       data={results}
       keyExtractor={getSearchResultKey}
       onEndReached={loadNextPage}

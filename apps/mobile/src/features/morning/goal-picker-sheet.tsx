@@ -2,11 +2,9 @@ import { useDatabaseMutation } from '../../application/queries/use-database-muta
 import { validateGoalTitle, type Goal } from '../../domain/goal';
 import { TEXT_LIMITS } from '../../domain/text';
 import { findOrCreateGoal } from '../../infrastructure/database/goal-repository';
-import { AddItemField } from '../../shared/components/add-item-field';
-import { BottomSheet } from '../../shared/components/bottom-sheet';
 import { ListCard } from '../../shared/components/list-card';
 import { OptionRow } from '../../shared/components/option-row';
-import { SaveErrorNotice } from '../../shared/components/save-error-notice';
+import { PickerSheet } from '../../shared/components/picker-sheet';
 import { TextButton } from '../../shared/components/text-button';
 
 interface GoalPickerSheetProps {
@@ -21,14 +19,15 @@ export function GoalPickerSheet({ goals, selectedId, onSelect, onClose }: GoalPi
   const options = goals.filter((goal) => goal.status === 'active' || goal.id === selectedId);
 
   return (
-    <BottomSheet title="Choose a goal" onClose={onClose}>
-      <AddItemField
-        label="Name a new goal"
-        limit={TEXT_LIMITS.title}
-        validate={validateGoalTitle}
-        onAdd={(title) => addGoal.mutate(title, onSelect)}
-      />
-      {addGoal.hasError && <SaveErrorNotice />}
+    <PickerSheet
+      title="Choose a goal"
+      addLabel="Name a new goal"
+      limit={TEXT_LIMITS.title}
+      validate={validateGoalTitle}
+      onAdd={(title) => addGoal.mutate(title, onSelect)}
+      hasSaveError={addGoal.hasError}
+      onClose={onClose}
+    >
       <ListCard variant="inset">
         {options.map(({ id, title }) => (
           <OptionRow
@@ -42,6 +41,6 @@ export function GoalPickerSheet({ goals, selectedId, onSelect, onClose }: GoalPi
       {selectedId !== null && (
         <TextButton label="No goal" align="start" onPress={() => onSelect(null)} />
       )}
-    </BottomSheet>
+    </PickerSheet>
   );
 }

@@ -10,6 +10,7 @@ import {
   goBack,
   pressButton,
   pressRadio,
+  waitForDoubleTapGuard,
 } from '../../../test/user-actions';
 import { findDayEntry } from '../../infrastructure/database/day-repository';
 import { findFormDraft } from '../../infrastructure/database/form-draft-repository';
@@ -31,6 +32,7 @@ async function addValue(name) {
 test('acceptance 1: a first morning with a new value shows on Today and in Values', async () => {
   await renderApp({ journal: null });
   await pressButton('Skip');
+  await waitForDoubleTapGuard();
   await pressButton('Skip');
   await pressButton('Set the outcome');
   fillField(OUTCOME, 'Send the drawings');
@@ -140,6 +142,16 @@ describe('value picker', () => {
     expect(screen.getByRole('radio', { name: 'Études' })).toBeChecked();
   });
 
+  test('asks before a tap outside discards a typed name', async () => {
+    await openMorning();
+    await pressButton('Name a value');
+    fillField('Name a new value', 'Craft');
+    await pressButton('Close sheet');
+
+    expect(screen.getByText('This is not added yet.')).toBeVisible();
+    expect(screen.getByLabelText('Name a new value')).toHaveDisplayValue('Craft');
+  });
+
   test('clears the value when its chip is pressed again', async () => {
     await openMorning({ journal: { values: [buildValue('Health')] } });
     await pressRadio('Health');
@@ -165,6 +177,18 @@ describe('suggestions', () => {
 
     expect(screen.getByLabelText(OUTCOME)).toHaveDisplayValue('Outcome of 2027-01-11');
     expect(screen.getByLabelText(OBSTACLE)).toHaveDisplayValue('Email');
+  });
+
+  test('do not select a value that has been archived', async () => {
+    await openMorning({
+      journal: {
+        values: [buildValue('Craft', { archived: true })],
+        days: [buildDay('2027-01-11', { valueId: 'craft' })],
+      },
+    });
+    await pressButton(/Yesterday/);
+
+    expect(screen.queryByRole('radio', { name: 'Craft' })).toBeNull();
   });
 
   test('disappear once an outcome is typed', async () => {

@@ -1,10 +1,16 @@
 import { useCurrentTime } from '../../application/current-time';
 import { useDayEntry } from '../../application/queries/day-queries';
 import { useAccess } from '../../application/queries/entitlement-queries';
+import { useGoals } from '../../application/queries/goal-queries';
 import { useReview } from '../../application/queries/review-queries';
+import { useValues } from '../../application/queries/value-queries';
 import { isDateLocked } from '../../domain/access';
 import { addDays, type LocalDate } from '../../domain/local-date';
-import { listMorningSuggestions, type MorningSuggestion } from '../../domain/morning-suggestions';
+import {
+  listMorningSuggestions,
+  type MorningSuggestion,
+  clearInactiveReferences,
+} from '../../domain/morning-suggestions';
 import { getPeriod, getPreviousPeriod } from '../../domain/period';
 import { isReviewLocked } from '../../domain/review';
 
@@ -14,10 +20,14 @@ export function useMorningSuggestions(date: LocalDate): MorningSuggestion[] | un
   const { timeZone } = useCurrentTime();
   const entry = useDayEntry(addDays(date, -1));
   const review = useReview(getPreviousPeriod(getPeriod('week', date)));
-  if (entry === undefined || review === undefined) return undefined;
+  const values = useValues();
+  const goals = useGoals();
+  if (entry === undefined || review === undefined || !values || !goals) return undefined;
 
   return listMorningSuggestions(
-    entry && !isDateLocked(entry.date, access) ? entry : null,
+    entry && !isDateLocked(entry.date, access)
+      ? clearInactiveReferences(entry, values, goals)
+      : null,
     review && !isReviewLocked(review, access, timeZone) ? review : null,
   );
 }

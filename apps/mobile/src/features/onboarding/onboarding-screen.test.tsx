@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
-import { fillField, pressButton } from '../../../test/user-actions';
+import { fillField, pressButton, waitForDoubleTapGuard } from '../../../test/user-actions';
 import { findProfile } from '../../infrastructure/database/profile-repository';
 
 const NAME = 'Your name';
@@ -12,6 +12,7 @@ const LIFESPAN = 'Lifespan to plan for';
 async function openProfileSetup(options) {
   const app = await renderApp({ journal: null, ...options });
   await pressButton('Skip');
+  await waitForDoubleTapGuard();
   return app;
 }
 

@@ -6,6 +6,7 @@ import { ProfileSetupPage } from './profile-setup-page';
 import { useProfileSetupForm } from './use-profile-setup-form';
 import { ImportSheet } from '../../application/journal-data/import-sheet';
 import { useAndroidBack } from '../../application/use-android-back';
+import { DoubleTapGuard } from '../../shared/components/double-tap-guard';
 
 export function OnboardingScreen() {
   const [pageIndex, setPageIndex] = useState(0);
@@ -29,7 +30,9 @@ export function OnboardingScreen() {
           onImport={openImport}
         />
       ) : (
-        <ProfileSetupPage form={setupForm} onImport={openImport} />
+        <DoubleTapGuard>
+          <ProfileSetupPage form={setupForm} onImport={openImport} />
+        </DoubleTapGuard>
       )}
       {isImportOpen && <ImportSheet onCancel={closeImport} onFinish={closeImport} />}
     </>

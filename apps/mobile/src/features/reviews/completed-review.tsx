@@ -1,20 +1,21 @@
 import { OutcomeList } from './outcome-list';
 import { PeriodTitle } from './period-title';
-import { useHasFormDraft } from './review-detail-queries';
+import { getFormDraftKey } from './review-detail-queries';
 import { ReviewHeader } from './review-header';
 import { COMMITMENT_LABELS, listAnswerItems } from './review-labels';
 import { PeriodSummaryView } from './summary/period-summary-view';
 import { closeScreen } from '../../application/navigation';
+import { useHasFormDraft } from '../../application/queries/form-draft-queries';
 import type { PeriodSummary } from '../../domain/period-summary';
 import { listNextOutcomes, type Review } from '../../domain/review';
 import { ButtonRow } from '../../shared/components/button-row';
 import { Card } from '../../shared/components/card';
 import { HeroCard } from '../../shared/components/hero-card';
-import { Notice } from '../../shared/components/notice';
 import { Screen } from '../../shared/components/screen';
 import { Section } from '../../shared/components/section';
 import { Text } from '../../shared/components/text';
 import { Timeline } from '../../shared/components/timeline';
+import { UnsavedChangesNotice } from '../../shared/components/unsaved-changes-notice';
 
 interface CompletedReviewProps {
   review: Review;
@@ -23,7 +24,7 @@ interface CompletedReviewProps {
 }
 
 export function CompletedReview({ review, summary, onEdit }: CompletedReviewProps) {
-  const hasFormDraft = useHasFormDraft(summary.period);
+  const hasFormDraft = useHasFormDraft(getFormDraftKey(summary.period));
   const answerItems = listAnswerItems(review);
 
   return (
@@ -37,13 +38,7 @@ export function CompletedReview({ review, summary, onEdit }: CompletedReviewProp
       }
     >
       <PeriodTitle summary={summary} />
-      {hasFormDraft && (
-        <Notice
-          icon="draft"
-          message="You have unsaved changes."
-          action={{ label: 'Continue', onPress: onEdit }}
-        />
-      )}
+      {hasFormDraft && <UnsavedChangesNotice onContinue={onEdit} />}
       <HeroCard>
         <Text role="heading" variant="overline" color="heroLabel">
           {COMMITMENT_LABELS[review.kind]}

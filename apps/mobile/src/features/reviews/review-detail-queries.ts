@@ -1,7 +1,6 @@
 import { useCurrentTime } from '../../application/current-time';
 import { useDeleteWithDrafts } from '../../application/forms/use-delete-with-drafts';
 import { useAccess } from '../../application/queries/entitlement-queries';
-import { useFormDraftKeys } from '../../application/queries/form-draft-queries';
 import { useDatabaseQuery } from '../../application/queries/use-database-query';
 import { useValues } from '../../application/queries/value-queries';
 import type { FormDraftKey } from '../../domain/form-draft';
@@ -42,11 +41,6 @@ export function usePeriodSummary(period: Period): PeriodSummary | undefined {
   });
   if (!records || !values) return undefined;
   return buildPeriodSummary(period, records, { values, access, today, timeZone });
-}
-
-export function useHasFormDraft(period: Period): boolean {
-  const draftKeys = useFormDraftKeys({ start: period.start, end: period.start });
-  return draftKeys?.some(({ kind }) => kind === period.kind) ?? false;
 }
 
 export function useDeleteReview(period: Period, onDeleted: () => void) {

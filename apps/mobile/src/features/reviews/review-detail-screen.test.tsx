@@ -242,3 +242,13 @@ test.each(['day/2027-01-04', 'month/2026-02-31', 'week/2027-01-05', 'week/2027-0
     expect(screen.getByText('There is no such page')).toBeVisible();
   },
 );
+
+test('unsaved text of an empty week stays in the list after the next week ends', async () => {
+  const app = await renderApp({ url: '/review/week/2027-01-04' });
+  fillField('What got done?', 'Rested');
+  jest.setSystemTime(new Date('2027-01-19T09:00:00Z'));
+  await app.restartApp('/reviews');
+  await pressButton('Weekly · 4–10 January · Draft');
+
+  expect(screen.getByLabelText('What got done?')).toHaveDisplayValue('Rested');
+});

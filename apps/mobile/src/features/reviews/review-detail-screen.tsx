@@ -27,8 +27,7 @@ export function ReviewDetailScreen() {
 }
 
 function ReviewDetail({ period }: { period: Period }) {
-  const { today, timeZone } = useCurrentTime();
-  const access = useAccess();
+  const { today } = useCurrentTime();
   const review = useRetainedRecord(useReview(period));
   const summary = usePeriodSummary(period);
   // Travel west can move today back before the period's last day; that must not close the form.
@@ -40,11 +39,7 @@ function ReviewDetail({ period }: { period: Period }) {
   if (!isReviewWritable({ period, review }, latestDate))
     return <PeriodInProgress summary={summary} />;
 
-  return (
-    <AccessGate isLocked={isReviewLocked(review, access, timeZone)} path={getReviewPath(period)}>
-      <WritableReview review={review} summary={summary} />
-    </AccessGate>
-  );
+  return <WritableReview review={review} summary={summary} />;
 }
 
 type ReviewView = 'editor' | 'completed' | 'completedAfterEditor';
@@ -54,18 +49,25 @@ function WritableReview({ review, summary }: { review: Review | null; summary: P
   const [view, setView] = useState<ReviewView>(
     review?.status === 'complete' ? 'completed' : 'editor',
   );
-  if (view === 'editor' || !review) {
-    return (
-      <ReviewEditor
-        review={review}
-        summary={summary}
-        onFinish={() => setView('completedAfterEditor')}
-      />
-    );
-  }
+  const isLocked = isReviewLocked(review, useAccess(), useCurrentTime().timeZone);
+
   return (
-    <DoubleTapGuard isEnabled={view === 'completedAfterEditor'}>
-      <CompletedReview review={review} summary={summary} onEdit={() => setView('editor')} />
-    </DoubleTapGuard>
+    <AccessGate
+      isLocked={isLocked}
+      path={getReviewPath(summary.period)}
+      hasOpenForm={view === 'editor'}
+    >
+      {view === 'editor' || !review ? (
+        <ReviewEditor
+          review={review}
+          summary={summary}
+          onFinish={() => setView('completedAfterEditor')}
+        />
+      ) : (
+        <DoubleTapGuard isEnabled={view === 'completedAfterEditor'}>
+          <CompletedReview review={review} summary={summary} onEdit={() => setView('editor')} />
+        </DoubleTapGuard>
+      )}
+    </AccessGate>
   );
 }

@@ -28,7 +28,7 @@ export function formatOutcomeNumber(index: number): string {
 export function listAnswerItems(review: Review): TimelineItem[] {
   return [
     { label: 'What got done', text: review.done },
-    { label: 'What did not', text: review.notDone },
+    { label: 'What did not get done', text: review.notDone },
     { label: 'Where the fault lay', text: review.cause && CAUSE_SENTENCES[review.cause] },
     { label: 'What to drop', text: review.drop },
   ].filter(({ text }) => text);

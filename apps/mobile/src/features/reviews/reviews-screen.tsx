@@ -1,17 +1,13 @@
-import { spacing } from '@firsthand/design-tokens';
-import { StyleSheet, View } from 'react-native';
-
 import { FeaturedWeekCard } from './list/featured-week-card';
 import { PendingSection } from './list/pending-section';
 import { PeriodRow } from './list/period-row';
 import { useCompletedOverviews, useReviewSchedule } from './list/review-list-queries';
-import { LockedHistoryCard } from '../../application/components/locked-history-card';
+import { HistoryListCell } from '../../application/components/history-list-cell';
 import { useCurrentTime } from '../../application/current-time';
 import { getReviewPath } from '../../application/navigation';
 import { useAccess } from '../../application/queries/entitlement-queries';
 import { isReviewLocked } from '../../domain/review';
 import { ListCard } from '../../shared/components/list-card';
-import { ListCardCell } from '../../shared/components/list-card-cell';
 import { ListScreen } from '../../shared/components/list-screen';
 import { Screen } from '../../shared/components/screen';
 import { ScreenTitle } from '../../shared/components/screen-title';
@@ -34,19 +30,14 @@ export function ReviewsScreen() {
       keyExtractor={({ period }) => getReviewPath(period)}
       onEndReached={loadNextPage}
       renderItem={({ item, index }) => (
-        <>
-          {index === firstLockedIndex && (
-            <View style={styles.lockedCard}>
-              <LockedHistoryCard title="Older reviews" />
-            </View>
-          )}
-          <ListCardCell
-            isFirst={index === 0 || index === firstLockedIndex}
-            isLast={index === pastOverviews.length - 1 || index === firstLockedIndex - 1}
-          >
-            <PeriodRow overview={item} />
-          </ListCardCell>
-        </>
+        <HistoryListCell
+          index={index}
+          itemCount={pastOverviews.length}
+          firstLockedIndex={firstLockedIndex}
+          lockedTitle="Older reviews"
+        >
+          <PeriodRow overview={item} />
+        </HistoryListCell>
       )}
     >
       <ScreenTitle overline="Look back, then decide" title="Reviews" />
@@ -65,5 +56,3 @@ export function ReviewsScreen() {
     </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({ lockedCard: { marginVertical: spacing.md } });

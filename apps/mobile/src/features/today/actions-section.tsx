@@ -3,7 +3,13 @@ import { Fragment } from 'react';
 import { useActionControls } from '../../application/actions/action-controls';
 import { ActionRow } from '../../application/actions/action-row';
 import { useCurrentTime } from '../../application/current-time';
-import { getGoalTitle, isActionOverdue, type Action, type Goal } from '../../domain/goal';
+import {
+  getGoalTitle,
+  isActionOverdue,
+  type Action,
+  type Goal,
+  isGoalActive,
+} from '../../domain/goal';
 import { Card } from '../../shared/components/card';
 import { Disclosure } from '../../shared/components/disclosure';
 import { Divider } from '../../shared/components/divider';
@@ -23,7 +29,9 @@ export function ActionsSection({ recentActions, goals }: ActionsSectionProps) {
   const { today } = useCurrentTime();
   const { openAddSheet } = useActionControls();
   const todayActions = recentActions.filter((action) => action.date === today);
-  const overdueActions = recentActions.filter((action) => isActionOverdue(action, today)).reverse();
+  const overdueActions = recentActions
+    .filter((action) => isActionOverdue(action, today) && isGoalActive(goals, action.goalId))
+    .reverse();
 
   function renderAction(action: Action) {
     const caption = joinLabels(

@@ -1,8 +1,9 @@
 import { LinkCard } from './link-card';
 import type { CheckInDay } from './use-check-in-days';
 import { useCurrentTime } from '../../application/current-time';
+import { openRoute } from '../../application/navigation';
 import { useAccess } from '../../application/queries/entitlement-queries';
-import { useOpenPaidRoute } from '../../application/use-open-paid-route';
+import { isCheckInLocked } from '../../domain/access';
 import { DAY_STATUS_LABELS, getEntryStatus } from '../../domain/day-status';
 import { DAY_PART_LABELS } from '../../domain/local-time';
 import { Badge } from '../../shared/components/badge';
@@ -39,9 +40,8 @@ interface CheckInCardProps {
 
 function CheckInCard({ dayPart, day, prompt, answer }: CheckInCardProps) {
   const { today } = useCurrentTime();
-  const { isEntitled } = useAccess();
-  const openPaidRoute = useOpenPaidRoute();
   const hasDraft = day.draftKinds.includes(dayPart);
+  const isLocked = isCheckInLocked({ dayPart, date: day.date, hasDraft }, useAccess());
   const title = DAY_PART_LABELS[dayPart];
   const status = joinLabels(
     day.date !== today && formatDate(day.date, 'weekdayShort'),
@@ -49,7 +49,7 @@ function CheckInCard({ dayPart, day, prompt, answer }: CheckInCardProps) {
   );
 
   function renderTrailing() {
-    if (!isEntitled) return <Badge icon="lock" />;
+    if (isLocked) return <Badge icon="lock" />;
     return answer && !hasDraft ? <Icon name="check" color="primary" size={20} /> : undefined;
   }
 
@@ -58,9 +58,9 @@ function CheckInCard({ dayPart, day, prompt, answer }: CheckInCardProps) {
       icon={dayPart}
       title={title}
       status={status}
-      accessibilityLabel={joinLabels(title, status, !isEntitled && 'Needs Plus')}
+      accessibilityLabel={joinLabels(title, status, isLocked && 'Needs Plus')}
       trailing={renderTrailing()}
-      onPress={() => openPaidRoute(`/${dayPart}`)}
+      onPress={() => openRoute(`/${dayPart}`, { isLocked })}
     />
   );
 }

@@ -29,6 +29,9 @@ export function MorningCard({ day: { entry, draftKinds }, eveningDay, values }: 
     return entry?.outcome ? undefined : SET_OUTCOME_ACTION;
   }
 
+  const action = getAction();
+  const prompt =
+    action === CLOSE_DAY_ACTION ? 'What came of the day?' : 'What will you finish today?';
   return (
     <OutcomeCard
       dayPart={getDayPart(hour)}
@@ -37,9 +40,9 @@ export function MorningCard({ day: { entry, draftKinds }, eveningDay, values }: 
         valueName && `Serves ${valueName}`,
         draftKinds.includes('morning') && 'Draft kept',
       )}
-      title={entry?.outcome || 'What will you finish today?'}
+      title={entry?.outcome || prompt}
       ifThen={entry?.ifThen}
-      action={getAction()}
+      action={action}
       onPress={SET_OUTCOME_ACTION.onPress}
     />
   );

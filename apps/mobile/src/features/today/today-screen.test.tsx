@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDay, buildReview } from '../../../test/builders';
+import { buildDay, buildGoal, buildReview } from '../../../test/builders';
 import { TODAY, YESTERDAY } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
-import { pressButton, pressRadio } from '../../../test/user-actions';
+import { pressButton, pressElement, pressRadio } from '../../../test/user-actions';
 
 const FINISH_LINK = 'Finish yesterday’s evening';
 
@@ -124,4 +124,33 @@ test.each(['Search', 'History'])('the %s button opens History', async (name) => 
   await pressButton(name);
 
   expect(app.getPathname()).toBe('/history');
+});
+
+describe('an overdue action', () => {
+  function openWithOverdueAction(goalStatus) {
+    const action = {
+      id: 'call',
+      goalId: 'practice',
+      text: 'Call',
+      date: '2027-01-08',
+      done: false,
+    };
+    return renderApp({
+      journal: { goals: [buildGoal('practice', { status: goalStatus })], actions: [action] },
+    });
+  }
+
+  test('moves to today when it is ticked', async () => {
+    await openWithOverdueAction('active');
+    await pressButton(/Unfinished, last 7 days/);
+    await pressElement(screen.getByRole('checkbox', { name: 'Call' }));
+
+    expect(screen.getByRole('checkbox', { name: 'Call' })).toBeChecked();
+  });
+
+  test('is not offered once its goal is dropped', async () => {
+    await openWithOverdueAction('dropped');
+
+    expect(queryButton(/Unfinished, last 7 days/)).toBeNull();
+  });
 });

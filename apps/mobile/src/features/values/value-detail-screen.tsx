@@ -1,13 +1,11 @@
-import { spacing } from '@firsthand/design-tokens';
 import { useLocalSearchParams } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import { ServedDayRow } from './served-day-row';
 import { ServedMonthsChart } from './served-months-chart';
 import { ValueActions } from './value-actions';
 import { useServedDays } from './value-detail-queries';
 import { describeLastServed } from './value-labels';
-import { LockedHistoryCard } from '../../application/components/locked-history-card';
+import { HistoryListCell } from '../../application/components/history-list-cell';
 import { NotFoundScreen } from '../../application/components/not-found-screen';
 import { ScreenHeader } from '../../application/components/screen-header';
 import { useCurrentTime } from '../../application/current-time';
@@ -16,7 +14,6 @@ import { useValues } from '../../application/queries/value-queries';
 import { isDateLocked } from '../../domain/access';
 import { Card } from '../../shared/components/card';
 import { HeroCard } from '../../shared/components/hero-card';
-import { ListCardCell } from '../../shared/components/list-card-cell';
 import { ListScreen } from '../../shared/components/list-screen';
 import { Screen } from '../../shared/components/screen';
 import { ScreenTitle } from '../../shared/components/screen-title';
@@ -49,21 +46,14 @@ function ValueDetail({ valueId }: { valueId: string }) {
       keyExtractor={(day) => day.date}
       onEndReached={loadNextPage}
       renderItem={({ item, index }) => (
-        <>
-          {index === firstLockedIndex && (
-            <View style={styles.lockedCard}>
-              <LockedHistoryCard
-                title={formatCount(value.dayCount - firstLockedIndex, 'earlier day')}
-              />
-            </View>
-          )}
-          <ListCardCell
-            isFirst={index === 0 || index === firstLockedIndex}
-            isLast={index === days.length - 1 || index === firstLockedIndex - 1}
-          >
-            <ServedDayRow entry={item} isLocked={isDateLocked(item.date, access)} />
-          </ListCardCell>
-        </>
+        <HistoryListCell
+          index={index}
+          itemCount={days.length}
+          firstLockedIndex={firstLockedIndex}
+          lockedTitle={formatCount(value.dayCount - firstLockedIndex, 'earlier day')}
+        >
+          <ServedDayRow entry={item} isLocked={isDateLocked(item.date, access)} />
+        </HistoryListCell>
       )}
     >
       <ScreenTitle overline={value.archived ? 'Archived value' : 'Value'} title={value.name} />
@@ -89,5 +79,3 @@ function ValueDetail({ valueId }: { valueId: string }) {
     </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({ lockedCard: { marginVertical: spacing.md } });

@@ -22,6 +22,10 @@ const PAGE_CLAUSE = `(period_end, period_start) < (?, ?) ${NEWEST_FIRST} LIMIT ?
 const SELECT_BOUND_PERIODS = `SELECT value ->> 'kind' AS kind, value ->> 'start' AS period_start,
   value ->> 'end' AS period_end FROM json_each(?)`;
 
+const SELECT_FORM_DRAFT_PERIODS = `SELECT kind, date, date(date,
+    CASE kind WHEN 'week' THEN '+7 days' ELSE '+1 ' || kind END, '-1 day')
+  FROM form_drafts WHERE kind IN ('week', 'month', 'year')`;
+
 type OverviewRow = {
   kind: PeriodKind;
   period_start: string;
@@ -29,6 +33,7 @@ type OverviewRow = {
   status: ReviewStatus | null;
   created_at: string | null;
   entry_count: number;
+  has_form_draft: number;
   week_entries: string;
 };
 
@@ -61,7 +66,7 @@ export async function listRecentOverviews(
   );
   const overviews = await queryOverviews(
     sql,
-    `${SELECT_BOUND_PERIODS} UNION SELECT * FROM (
+    `${SELECT_BOUND_PERIODS} UNION ${SELECT_FORM_DRAFT_PERIODS} UNION SELECT * FROM (
        SELECT ${PERIOD_COLUMNS} FROM reviews WHERE status = 'draft' ${NEWEST_FIRST} LIMIT ?)`,
     [
       JSON.stringify([...currentPeriods, getLastEndedWeek(today), ...endedPeriods]),
@@ -121,6 +126,8 @@ async function queryOverviews(
   const rows = await sql.getAll<OverviewRow>(
     `SELECT periods.*, reviews.status, reviews.created_at,
        (SELECT count(*) FROM ${periodDays}) AS entry_count,
+       EXISTS (SELECT 1 FROM form_drafts
+         WHERE date = periods.period_start AND form_drafts.kind = periods.kind) AS has_form_draft,
        (SELECT json_group_array(json_object('date', date, 'evDone', evening_done))
         FROM ${periodDays} AND periods.kind = 'week') AS week_entries
      FROM (${periodsStatement}) AS periods LEFT JOIN reviews USING (kind, period_start)
@@ -139,6 +146,7 @@ function toPeriodOverview(row: OverviewRow): PeriodOverview {
       createdAt: row.created_at,
     },
     entryCount: row.entry_count,
+    hasFormDraft: row.has_form_draft === 1,
     weekEntries: JSON.parse(row.week_entries) as PeriodOverview['weekEntries'],
   };
 }

@@ -4,7 +4,7 @@ import type { SqlExecutor } from './sql-connection';
 import { MAX_DATE, type LocalDate } from '../../domain/local-date';
 import { getSearchResultKey, type CustomAnswerText, type SearchResult } from '../../domain/search';
 
-export interface SearchCriteria {
+interface SearchCriteria {
   /** From `parseSearchTerms`. */
   terms: readonly string[];
   /** Text that this window locks has no effect on the results. */

@@ -13,7 +13,7 @@ interface BadgeProps {
 export function Badge({ label, icon }: BadgeProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.badge, !!label && styles.labelled]}>
+    <View style={[styles.badge, !!label && styles.labeled]}>
       {icon && <Icon name={icon} color="accentText" size={15} />}
       {!!label && (
         <Text variant="labelSmall" color="accentText">
@@ -33,5 +33,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.small,
     backgroundColor: colors.accentMuted,
   },
-  labelled: { paddingHorizontal: spacing.sm },
+  labeled: { paddingHorizontal: spacing.sm },
 }));

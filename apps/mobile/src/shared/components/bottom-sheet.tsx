@@ -1,4 +1,5 @@
 import { radius, sizes, spacing, TRANSITION_DURATION_MS } from '@firsthand/design-tokens';
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -38,6 +39,8 @@ interface BottomSheetProps {
  */
 export function BottomSheet({ title, isTitleHidden, onClose, footer, children }: BottomSheetProps) {
   const styles = useStyles();
+  // A reminder or a widget can open another screen, which the modal must not cover.
+  const isScreenFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isLargeFont = useIsLargeFont();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -56,6 +59,7 @@ export function BottomSheet({ title, isTitleHidden, onClose, footer, children }:
 
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -14,7 +14,7 @@ export interface Choice<Value> {
   dayStatus?: DayStatus;
 }
 
-export interface ChoiceGroupProps<Value> {
+interface ChoiceGroupProps<Value> {
   /** The question that the choices answer, as the group's accessible name. */
   label: string;
   choices: readonly Choice<Value>[];

@@ -21,6 +21,7 @@ import {
   type EveningFields,
 } from '../../../domain/evening-form';
 import { ButtonRow } from '../../../shared/components/button-row';
+import { DoubleTapGuard } from '../../../shared/components/double-tap-guard';
 import { Screen } from '../../../shared/components/screen';
 import { TextButton } from '../../../shared/components/text-button';
 import { useIsLargeFont } from '../../../shared/hooks/use-is-large-font';
@@ -81,14 +82,16 @@ function EveningForm({
       footer={
         <>
           <FormErrorNotice form={form} hasSaveError={hasSaveError} />
-          <ButtonRow
-            secondary={previousStep && { label: 'Back', onPress: () => showStep(previousStep) }}
-            primary={
-              nextStep
-                ? { label: 'Next', onPress: () => showStep(nextStep) }
-                : { label: 'Close the day', onPress: saveEvening }
-            }
-          />
+          <DoubleTapGuard key={step} isEnabled={!nextStep}>
+            <ButtonRow
+              secondary={previousStep && { label: 'Back', onPress: () => showStep(previousStep) }}
+              primary={
+                nextStep
+                  ? { label: 'Next', onPress: () => showStep(nextStep) }
+                  : { label: 'Close the day', onPress: saveEvening }
+              }
+            />
+          </DoubleTapGuard>
         </>
       }
     >

@@ -33,7 +33,7 @@ export function ObstacleStep({ form, entry }: ObstacleStepProps) {
   const obstacleQuestion = entry?.obstacle
     ? 'Did the obstacle appear?'
     : 'Did something get in the way?';
-  const ruleQuestion = entry?.ifThen
+  const ifThenQuestion = entry?.ifThen
     ? 'Did you follow your own rule?'
     : 'Did you follow a rule of your own?';
 
@@ -51,11 +51,11 @@ export function ObstacleStep({ form, entry }: ObstacleStepProps) {
         <Divider />
       </View>
       <Text role="heading" variant="title">
-        {ruleQuestion}
+        {ifThenQuestion}
       </Text>
       {!!entry?.ifThen && <BlockQuote label="Your rule" text={entry.ifThen} />}
       <ChoiceGroup
-        label={ruleQuestion}
+        label={ifThenQuestion}
         choices={FOLLOWED_RULE_CHOICES}
         value={followedRule}
         onChange={(choice) => form.setFields({ followedRule: choice })}

@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { SAVE_ERROR } from '../../../../test/constants';
 import { EVENING, MORNING, openEvening, readEntry } from '../../../../test/evening-helpers';
 import { MENTOR_REPLY } from '../../../../test/fake-mentor-client';
-import { advanceTime, flushUpdates, pressButton } from '../../../../test/user-actions';
+import {
+  advanceTime,
+  flushUpdates,
+  pressButton,
+  waitForDoubleTapGuard,
+} from '../../../../test/user-actions';
 import { deleteJournal } from '../../../infrastructure/database/journal-repository';
 
 const FAILURE_TITLE = 'The mentor did not answer';
@@ -106,6 +111,7 @@ describe('the request', () => {
     const app = await openSummary();
     makeRequestsHang(app);
     await askMentor();
+    await waitForDoubleTapGuard();
     await pressButton('Cancel');
 
     const [, , signal] = app.mentorClient.requestReply.mock.lastCall;
@@ -136,8 +142,18 @@ describe('the reply', () => {
 
     await pressButton('Save to this day');
     expect(await readEntry(app)).toMatchObject({ mentorReply: 'Earlier reply' });
+    await waitForDoubleTapGuard();
     await pressButton('Replace');
     expect(await readEntry(app)).toMatchObject({ mentorReply: MENTOR_REPLY });
+  });
+
+  test('does not replace a saved one on the second tap of a double tap', async () => {
+    const app = await openSummary({ day: { mentorReply: 'Earlier reply' } });
+    await askMentor();
+    await pressButton('Save to this day');
+    await pressButton('Replace');
+
+    expect(await readEntry(app)).toMatchObject({ mentorReply: 'Earlier reply' });
   });
 
   test('stays on screen when saving fails', async () => {

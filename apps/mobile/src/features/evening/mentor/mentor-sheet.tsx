@@ -1,19 +1,17 @@
 import { spacing } from '@firsthand/design-tokens';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { MentorConsent } from './mentor-consent';
 import { buildMentorRequest } from './mentor-request';
+import { ReplyFooter } from './reply-footer';
 import { useMentorRequest } from './use-mentor-request';
-import { useDatabaseMutation } from '../../../application/queries/use-database-mutation';
 import type { DayEntry } from '../../../domain/day-entry';
-import { saveMentorReply } from '../../../infrastructure/database/day-repository';
 import { BottomSheet } from '../../../shared/components/bottom-sheet';
 import { Button } from '../../../shared/components/button';
 import { ButtonRow } from '../../../shared/components/button-row';
+import { DoubleTapGuard } from '../../../shared/components/double-tap-guard';
 import { EmptyState } from '../../../shared/components/empty-state';
-import { Notice } from '../../../shared/components/notice';
-import { SaveErrorNotice } from '../../../shared/components/save-error-notice';
 import { Text } from '../../../shared/components/text';
 import { MENTOR_REPLY_LABEL } from '../../../shared/format/answer-labels';
 import { useAnnouncement } from '../../../shared/hooks/use-announcement';
@@ -55,7 +53,11 @@ export function MentorSheet({ entry, valueName, onClose }: MentorSheetProps) {
           />
         );
       case 'waiting':
-        return <Button label="Cancel" variant="secondary" onPress={onClose} />;
+        return (
+          <DoubleTapGuard>
+            <Button label="Cancel" variant="secondary" onPress={onClose} />
+          </DoubleTapGuard>
+        );
       case 'replied':
         return <ReplyFooter entry={entry} reply={state.reply} onClose={onClose} />;
       default:
@@ -106,41 +108,6 @@ export function MentorSheet({ entry, valueName, onClose }: MentorSheetProps) {
         />
       )}
     </BottomSheet>
-  );
-}
-
-function ReplyFooter({
-  entry,
-  reply,
-  onClose,
-}: {
-  entry: DayEntry;
-  reply: string;
-  onClose: () => void;
-}) {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate, hasError } = useDatabaseMutation({
-    tables: ['days'],
-    write: (sql, text: string, now) => saveMentorReply(sql, entry.date, text, now),
-  });
-  const saveReply = () => mutate(reply, onClose);
-
-  return (
-    <>
-      {isConfirming && <Notice icon="mentor" message="This day already has a reply. Replace it?" />}
-      {hasError && <SaveErrorNotice />}
-      <ButtonRow
-        secondary={{ label: isConfirming ? 'Keep the old one' : 'Discard', onPress: onClose }}
-        primary={
-          isConfirming
-            ? { label: 'Replace', onPress: saveReply }
-            : {
-                label: 'Save to this day',
-                onPress: entry.mentorReply ? () => setIsConfirming(true) : saveReply,
-              }
-        }
-      />
-    </>
   );
 }
 

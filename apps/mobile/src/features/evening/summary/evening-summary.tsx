@@ -9,7 +9,7 @@ import { CheckInHeader } from '../../../application/components/check-in-header';
 import { SkylineScreen } from '../../../application/components/skyline-screen';
 import { closeScreen } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
-import { useFormDraftKeys } from '../../../application/queries/form-draft-queries';
+import { useHasFormDraft } from '../../../application/queries/form-draft-queries';
 import { useProfile } from '../../../application/queries/profile-queries';
 import { listActiveQuestions } from '../../../domain/custom-question';
 import type { DayEntry } from '../../../domain/day-entry';
@@ -19,9 +19,9 @@ import { ButtonRow } from '../../../shared/components/button-row';
 import { FocusedHeading } from '../../../shared/components/focused-heading';
 import { ListCard } from '../../../shared/components/list-card';
 import { ListRow } from '../../../shared/components/list-row';
-import { Notice } from '../../../shared/components/notice';
 import { TextButton } from '../../../shared/components/text-button';
 import { Timeline } from '../../../shared/components/timeline';
+import { UnsavedChangesNotice } from '../../../shared/components/unsaved-changes-notice';
 import { MENTOR_REPLY_LABEL } from '../../../shared/format/answer-labels';
 import { hasMentorContent } from '../mentor/mentor-request';
 import { MentorSheet } from '../mentor/mentor-sheet';
@@ -43,9 +43,7 @@ export function EveningSummary({
   onEdit,
 }: EveningSummaryProps) {
   const { date } = day;
-  const hasDraft = useFormDraftKeys({ start: date, end: date })?.some(
-    ({ kind }) => kind === 'evening',
-  );
+  const hasDraft = useHasFormDraft({ kind: 'evening', date });
   const activeQuestionCount = listActiveQuestions(day.customQuestions).length;
   const { isEntitled } = useAccess();
   const canAskMentor = useProfile()?.mentorEnabled && isEntitled && hasMentorContent(entry);
@@ -79,13 +77,7 @@ export function EveningSummary({
       }
     >
       {dateNotice}
-      {hasDraft && (
-        <Notice
-          icon="draft"
-          message="You have changes that are not saved."
-          action={{ label: 'Continue', onPress: onEdit }}
-        />
-      )}
+      {hasDraft && <UnsavedChangesNotice onContinue={onEdit} />}
       <Timeline items={listSummaryItems(entry, day)} />
       {!!entry.mentorReply && <BlockQuote label={MENTOR_REPLY_LABEL} text={entry.mentorReply} />}
       <RecentDaysCard endDate={date} isLatestEvening={isLatestEvening} />

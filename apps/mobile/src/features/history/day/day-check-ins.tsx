@@ -1,15 +1,13 @@
-import { router } from 'expo-router';
-
 import { CheckInSection } from './check-in-section';
 import type { DayRecords } from './day-detail-queries';
 import { useCurrentTime } from '../../../application/current-time';
-import { getCheckInEditPath } from '../../../application/navigation';
+import { getCheckInEditPath, openRoute } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
-import { useOpenPaidRoute } from '../../../application/use-open-paid-route';
+import { isCheckInLocked } from '../../../domain/access';
 import { DAY_PARTS, type DayPart } from '../../../domain/local-time';
-import { Badge } from '../../../shared/components/badge';
 import { ListCard } from '../../../shared/components/list-card';
 import { ListRow } from '../../../shared/components/list-row';
+import { PlusBadge } from '../../../shared/components/plus-badge';
 import type { TimelineItem } from '../../../shared/components/timeline';
 import {
   buildTimelineItem,
@@ -26,22 +24,22 @@ interface DayCheckInsProps {
 /** A section for each saved check-in, then a row to add each missing one. */
 export function DayCheckIns({ day, goalTitle }: DayCheckInsProps) {
   const { today } = useCurrentTime();
-  const { isEntitled } = useAccess();
-  const openPaidRoute = useOpenPaidRoute();
+  const access = useAccess();
   const isWritable = day.date <= today;
-  const checkIns = DAY_PARTS.map((dayPart) => ({
-    dayPart,
-    items: listCheckInItems(dayPart, day, goalTitle),
-    hasDraft: day.draftKeys.some(({ kind }) => kind === dayPart),
-  }));
+  const checkIns = DAY_PARTS.map((dayPart) => {
+    const hasDraft = day.draftKeys.some(({ kind }) => kind === dayPart);
+    const isLocked = isCheckInLocked({ dayPart, date: day.date, hasDraft }, access);
+    const openForm = () => openRoute(getCheckInEditPath(dayPart, day.date), { isLocked });
+    return {
+      dayPart,
+      items: listCheckInItems(dayPart, day, goalTitle),
+      hasDraft,
+      isLocked,
+      openForm,
+    };
+  });
   const savedCheckIns = checkIns.filter(({ items }) => items.length > 0);
   const missingCheckIns = checkIns.filter(({ items }) => items.length === 0);
-
-  function openCheckIn(dayPart: DayPart) {
-    const path = getCheckInEditPath(dayPart, day.date);
-    if (dayPart === 'morning') router.navigate(path);
-    else openPaidRoute(path);
-  }
 
   return (
     <>
@@ -49,19 +47,19 @@ export function DayCheckIns({ day, goalTitle }: DayCheckInsProps) {
         <CheckInSection
           key={checkIn.dayPart}
           {...checkIn}
-          onEdit={isWritable ? () => openCheckIn(checkIn.dayPart) : undefined}
+          onEdit={isWritable ? checkIn.openForm : undefined}
         />
       ))}
       {isWritable && (
         <ListCard>
-          {missingCheckIns.map(({ dayPart, hasDraft }) => (
+          {missingCheckIns.map(({ dayPart, hasDraft, isLocked, openForm }) => (
             <ListRow
               key={dayPart}
               icon={dayPart}
               title={`Add ${dayPart}`}
               subtitle={hasDraft ? 'Unsaved draft' : undefined}
-              badge={dayPart !== 'morning' && !isEntitled && <Badge icon="lock" label="Plus" />}
-              onPress={() => openCheckIn(dayPart)}
+              badge={isLocked && <PlusBadge />}
+              onPress={openForm}
             />
           ))}
         </ListCard>

@@ -60,7 +60,7 @@ function DayDetail({ requestedDate }: { requestedDate: LocalDate }) {
   return (
     <Screen
       header={
-        <ScreenHeader title={joinLabels('Journal', isEarlierYear && formatDate(date, 'year'))} />
+        <ScreenHeader title={joinLabels('History', isEarlierYear && formatDate(date, 'year'))} />
       }
     >
       <ScreenTitle

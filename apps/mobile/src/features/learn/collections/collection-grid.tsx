@@ -1,16 +1,15 @@
 import { spacing } from '@firsthand/design-tokens';
-import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CollectionCover } from './collection-cover';
 import { formatCollectionStatus } from './collection-labels';
-import { getCollectionPath, getPaywallPath } from '../../../application/navigation';
+import { getCollectionPath, openRoute } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useReadingProgress } from '../../../application/queries/reading-queries';
 import { isCollectionLocked, type Collection } from '../../../domain/collection';
 import { listCollections } from '../../../infrastructure/content/content-library';
-import { Badge } from '../../../shared/components/badge';
 import { Card } from '../../../shared/components/card';
+import { PlusBadge } from '../../../shared/components/plus-badge';
 import { Text } from '../../../shared/components/text';
 
 /** Gives two columns on the narrowest phone, and one when the font is enlarged. */
@@ -33,7 +32,7 @@ function CollectionCard({ collection }: { collection: Collection }) {
   const path = getCollectionPath(collection.id);
   return (
     <Card
-      onPress={() => router.navigate(isLocked ? getPaywallPath(path) : path)}
+      onPress={() => openRoute(path, { isLocked })}
       style={[styles.card, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}
     >
       <CollectionCover collectionId={collection.id} />
@@ -48,7 +47,7 @@ function CollectionCard({ collection }: { collection: Collection }) {
           <Text variant="caption" color="textTertiary">
             {formatCollectionStatus(collection, progress)}
           </Text>
-          {isLocked && <Badge icon="lock" label="Plus" />}
+          {isLocked && <PlusBadge />}
         </View>
       </View>
     </Card>

@@ -3,9 +3,9 @@ import { getComparisonPath } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useOpenPaidRoute } from '../../../application/use-open-paid-route';
 import { listComparisons } from '../../../infrastructure/content/content-library';
-import { Badge } from '../../../shared/components/badge';
 import { ListCard } from '../../../shared/components/list-card';
 import { ListRow } from '../../../shared/components/list-row';
+import { PlusBadge } from '../../../shared/components/plus-badge';
 
 export function ComparisonList() {
   const { isEntitled } = useAccess();
@@ -20,7 +20,7 @@ export function ComparisonList() {
             title={title}
             titleVariant="heading"
             subtitle={summary}
-            badge={!isEntitled && <Badge icon="lock" label="Plus" />}
+            badge={!isEntitled && <PlusBadge />}
             onPress={() => openPaidRoute(getComparisonPath(id))}
           />
         ))}

@@ -16,8 +16,7 @@ export function useDeleteAll(onCancel: () => void) {
 
   const { mutate, isPending, isError } = useMutation({
     async mutationFn() {
-      draftWriter.cancelAllWrites();
-      await database.write(deleteJournal);
+      await draftWriter.discardWritesWith(() => database.write(deleteJournal));
       journalFiles.deleteCachedFiles();
       await database.vacuum();
       await resetJournalCache(queryClient);

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import { getPaywallPath } from '../../../application/navigation';
-import { Badge } from '../../../shared/components/badge';
 import { ListRow, type ListRowProps } from '../../../shared/components/list-row';
+import { PlusBadge } from '../../../shared/components/plus-badge';
 import { joinLabels } from '../../../shared/format/label-format';
 
 interface LockedRowProps extends Pick<ListRowProps, 'icon' | 'title'> {
@@ -17,7 +17,7 @@ export function LockedRow({ icon, title, nextPath }: LockedRowProps) {
       icon={icon}
       title={title}
       aria-label={joinLabels(title, 'Needs Plus')}
-      badge={<Badge icon="lock" label="Plus" />}
+      badge={<PlusBadge />}
       onPress={() => router.navigate(getPaywallPath(nextPath))}
     />
   );

@@ -63,7 +63,7 @@ export function ReviewQuestions({ form, summary }: FormProps & { summary: Period
       ) : (
         <StrategyFields form={form} kind={kind} />
       )}
-      <DraftRuleNotice form={form} kind={kind} />
+      <MissingAnswersNotice form={form} kind={kind} />
     </View>
   );
 }
@@ -135,7 +135,7 @@ function StrategyFields({ form, kind }: FormProps & { kind: PeriodKind }) {
   );
 }
 
-function DraftRuleNotice({ form, kind }: FormProps & { kind: PeriodKind }) {
+function MissingAnswersNotice({ form, kind }: FormProps & { kind: PeriodKind }) {
   const missingCount = useStore(form.store, ({ fields }) => countMissingAnswers(kind, fields));
   if (missingCount === 0) return null;
   const missingLabel = kind === 'week' ? MISSING_OUTCOME_LABELS[missingCount - 1] : 'a strategy';

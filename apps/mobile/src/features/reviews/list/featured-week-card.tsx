@@ -12,7 +12,6 @@ import { HeroCard } from '../../../shared/components/hero-card';
 import { Text } from '../../../shared/components/text';
 import { joinLabels } from '../../../shared/format/label-format';
 import { formatPeriod, getReviewTitle } from '../../../shared/format/period-format';
-import { useHasFormDraft } from '../review-detail-queries';
 import { describeEntryCount } from '../review-labels';
 import { WeekChart } from '../week-chart';
 
@@ -32,9 +31,8 @@ interface CardContent {
 export function FeaturedWeekCard({ overview }: { overview: PeriodOverview }) {
   const { today } = useCurrentTime();
   const { period, weekEntries } = overview;
-  const hasFormDraft = useHasFormDraft(period);
   const { overline, message, actionLabel, path } = isReviewWritable(overview, today)
-    ? describeWritableWeek(overview, hasFormDraft)
+    ? describeWritableWeek(overview)
     : describeWeekInProgress(overview, today);
 
   return (
@@ -57,10 +55,7 @@ export function FeaturedWeekCard({ overview }: { overview: PeriodOverview }) {
   );
 }
 
-function describeWritableWeek(
-  { period, review }: PeriodOverview,
-  hasFormDraft: boolean,
-): CardContent {
+function describeWritableWeek({ period, review, hasFormDraft }: PeriodOverview): CardContent {
   const labels = STAGE_LABELS[review?.status ?? (hasFormDraft ? 'draft' : 'ready')];
   return {
     overline: joinLabels(getReviewTitle('week'), labels.status),

@@ -1,10 +1,9 @@
 import { spacing } from '@firsthand/design-tokens';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentTime } from '../../../application/current-time';
-import { getPaywallPath, getReviewPath } from '../../../application/navigation';
+import { getReviewPath, openRoute } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { listDayStatuses } from '../../../domain/day-status';
 import type { LocalDate } from '../../../domain/local-date';
@@ -27,7 +26,7 @@ export const PeriodRow = memo(function PeriodRow({ overview }: { overview: Perio
   const isLargeFont = useIsLargeFont();
   const { period, review, weekEntries } = overview;
   const isLocked = isReviewLocked(review, useAccess(), timeZone);
-  const isDraft = review?.status === 'draft';
+  const isDraft = review ? review.status === 'draft' : overview.hasFormDraft;
   const hasStatusStrip = period.kind === 'week' && period.end <= today && !isDraft;
   const statuses = hasStatusStrip ? listDayStatuses(period, weekEntries, today) : [];
 
@@ -45,7 +44,7 @@ export const PeriodRow = memo(function PeriodRow({ overview }: { overview: Perio
       detail={isLargeFont || !hasStatusStrip ? detail : undefined}
       badge={isLargeFont && draftBadge}
       aria-label={joinLabels(overline, title, detail, isDraft && 'Draft', isLocked && 'Locked')}
-      onPress={() => router.navigate(isLocked ? getPaywallPath(path) : path)}
+      onPress={() => openRoute(path, { isLocked })}
       trailing={
         <View style={styles.trailing}>
           {!isLargeFont && draftBadge}
@@ -64,10 +63,10 @@ export const PeriodRow = memo(function PeriodRow({ overview }: { overview: Perio
 });
 
 function describeProgress(
-  { period, review, entryCount }: PeriodOverview,
+  { period, review, entryCount, hasFormDraft }: PeriodOverview,
   today: LocalDate,
 ): string | undefined {
-  if (review?.status === 'draft') return undefined;
+  if (review ? review.status === 'draft' : hasFormDraft) return undefined;
   if (review || period.end < today) return describeEntryCount(entryCount);
   return `Ready ${period.end === today ? 'today' : formatDate(period.end, 'dayMonthShort')}`;
 }

@@ -21,7 +21,7 @@ export function useReviewSchedule(): ReviewSchedule | undefined {
   const dates = useScheduleDates();
   const overviews = useDatabaseQuery({
     key: ['recentOverviews', dates.today],
-    tables: OVERVIEW_TABLES,
+    tables: [...OVERVIEW_TABLES, 'form_drafts'],
     read: (sql) => listRecentOverviews(sql, dates.today),
   });
   return overviews && buildReviewSchedule(overviews, dates);

@@ -1,0 +1,5 @@
+import { Badge } from './badge';
+
+export function PlusBadge() {
+  return <Badge icon="lock" label="Plus" />;
+}
