@@ -1,6 +1,6 @@
 import { TODAY } from './constants';
+import { getPeriod } from '../src/domain/dates/period';
 import { createEmptyDayEntry } from '../src/domain/day-entry';
-import { getPeriod } from '../src/domain/period';
 import { createDefaultProfile } from '../src/domain/profile';
 
 const CREATED_AT = '2026-10-01T08:00:00.000Z';

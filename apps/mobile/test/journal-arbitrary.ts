@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
 import { instantArbitrary, localDateArbitrary } from './property-testing';
+import { getPeriod, PERIOD_KINDS } from '../src/domain/dates/period';
 import { DONE_ANSWERS, FOLLOWED_RULE_ANSWERS, MIDDAY_STATUSES } from '../src/domain/day-entry';
-import { GOAL_STATUSES } from '../src/domain/goal';
-import { getPeriod, PERIOD_KINDS } from '../src/domain/period';
-import { REVIEW_CAUSES, REVIEW_STATUSES } from '../src/domain/review';
+import { GOAL_STATUSES } from '../src/domain/goals/goal';
+import { REVIEW_CAUSES, REVIEW_STATUSES } from '../src/domain/reviews/review';
 import { getNameKey } from '../src/domain/text';
 
 const SPECIAL_TEXTS = [

@@ -1,6 +1,6 @@
 import { buildJournal } from './builders';
 import { openNodeSqlConnection } from './node-sql-connection';
-import { MAX_DATE, MIN_DATE } from '../src/domain/local-date';
+import { MAX_DATE, MIN_DATE } from '../src/domain/dates/local-date';
 import { listActions } from '../src/infrastructure/database/action-repository';
 import { createDatabase } from '../src/infrastructure/database/database';
 import { replaceJournal } from '../src/infrastructure/database/journal-repository';

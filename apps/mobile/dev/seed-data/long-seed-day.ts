@@ -1,8 +1,8 @@
 import { getCyclicItem } from './cyclic-item';
 import { buildSeedDay } from './seed-day';
 import weekdayTemplates from './weekday-templates.json';
+import type { LocalDate } from '../../src/domain/dates/local-date';
 import type { DayEntry } from '../../src/domain/day-entry';
-import type { LocalDate } from '../../src/domain/local-date';
 
 /** These days equal the sample's, so a screen shows the same content at either journal size. */
 const UNCHANGED_DAY_COUNT = 40;

@@ -1,7 +1,7 @@
 import { buildLongSeedDay } from './long-seed-day';
 import { buildSeedJournal } from './seed-journal';
 import type { Services } from '../../src/application/services';
-import { getLocalTime } from '../../src/domain/local-time';
+import { getLocalTime } from '../../src/domain/dates/local-time';
 import { createDefaultProfile } from '../../src/domain/profile';
 import {
   deleteJournal,

@@ -2,9 +2,9 @@ import awardTemplates from './award-templates.json';
 import { getCyclicItem } from './cyclic-item';
 import weekdayTemplates from './weekday-templates.json';
 import weekendTemplates from './weekend-templates.json';
+import { joinIfThen } from '../../src/domain/check-in/if-then';
+import { getWeekdayIndex, type LocalDate } from '../../src/domain/dates/local-date';
 import { createEmptyDayEntry, type DayEntry } from '../../src/domain/day-entry';
-import { joinIfThen } from '../../src/domain/if-then';
-import { getWeekdayIndex, type LocalDate } from '../../src/domain/local-date';
 
 type Scenario = Partial<
   Pick<DayEntry, 'middayStatus' | 'evDone' | 'obstacleAppeared' | 'followedRule'>

@@ -1,6 +1,6 @@
 import { getCyclicItem } from './cyclic-item';
 import type { DayEntry } from '../../src/domain/day-entry';
-import type { Action, Goal } from '../../src/domain/goal';
+import type { Action, Goal } from '../../src/domain/goals/goal';
 
 export const SEED_GOALS: Omit<Goal, 'createdAt'>[] = [
   { id: 'practice', title: 'Open my own practice', valueId: 'craft', status: 'active' },

@@ -3,9 +3,9 @@ import { buildSeedDay } from './seed-day';
 import { buildSeedActions, SEED_GOALS } from './seed-goals';
 import { buildSeedReviews } from './seed-reviews';
 import type { CustomAnswer } from '../../src/domain/custom-question';
+import { addDays, listDates, type LocalDate } from '../../src/domain/dates/local-date';
 import type { DayEntry } from '../../src/domain/day-entry';
 import type { Journal } from '../../src/domain/journal';
-import { addDays, listDates, type LocalDate } from '../../src/domain/local-date';
 import { createDefaultProfile } from '../../src/domain/profile';
 
 const VALUE_NAMES = ['Craft', 'Health', 'Family', 'Independence', 'Learning', 'Reputation'];

@@ -1,14 +1,14 @@
 import { getCyclicItem } from './cyclic-item';
 import reviewTemplates from './review-templates.json';
-import type { LocalDate } from '../../src/domain/local-date';
+import type { LocalDate } from '../../src/domain/dates/local-date';
 import {
   getPeriod,
   getPreviousPeriod,
   PERIOD_KINDS,
   type Period,
   type PeriodKind,
-} from '../../src/domain/period';
-import { REVIEW_CAUSES, type Review } from '../../src/domain/review';
+} from '../../src/domain/dates/period';
+import { REVIEW_CAUSES, type Review } from '../../src/domain/reviews/review';
 
 type ReviewTemplate = Pick<Review, 'done' | 'notDone'> & Partial<Review>;
 

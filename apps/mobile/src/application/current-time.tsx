@@ -9,8 +9,8 @@ import {
 } from 'react';
 
 import { useServices } from './services';
-import type { LocalDate } from '../domain/local-date';
-import { getLocalTime } from '../domain/local-time';
+import type { LocalDate } from '../domain/dates/local-date';
+import { getLocalTime } from '../domain/dates/local-time';
 import { useAppStateListener } from '../shared/hooks/use-app-state-listener';
 import { useDeepLinkListener } from '../shared/hooks/use-deep-link-listener';
 

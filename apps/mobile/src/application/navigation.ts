@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import type { LocalDate } from '../domain/local-date';
-import type { DayPart } from '../domain/local-time';
-import type { Period } from '../domain/period';
+import type { LocalDate } from '../domain/dates/local-date';
+import type { DayPart } from '../domain/dates/local-time';
+import type { Period } from '../domain/dates/period';
 
 /** Goes back, or to Today when the screen was the first one opened. */
 export function closeScreen(): void {

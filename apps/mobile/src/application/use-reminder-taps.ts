@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useCurrentTime } from './current-time';
 import { getCheckInPath } from './navigation';
 import { useServices } from './services';
-import { getLocalTime } from '../domain/local-time';
+import { getLocalTime } from '../domain/dates/local-time';
 import { getReminderCheckInDate } from '../domain/reminder';
 
 /** Opens the check-in of a tapped reminder. The caller must render the check-in routes' navigator. */

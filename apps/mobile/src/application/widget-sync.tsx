@@ -7,7 +7,7 @@ import { useDayEntry } from './queries/day-queries';
 import { useAccess } from './queries/entitlement-queries';
 import { useProfile } from './queries/profile-queries';
 import { useServices } from './services';
-import { isEveningSaved } from '../domain/evening';
+import { isEveningSaved } from '../domain/check-in/evening';
 import { createHorizon } from '../domain/horizon';
 import type { WidgetSnapshot } from '../domain/widget-content';
 import { LOCALE } from '../shared/format/locale';

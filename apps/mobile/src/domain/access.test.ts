@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { getAccess, isDateLocked } from './access';
-import { addDays } from './local-date';
-import { getLocalTime } from './local-time';
+import { addDays } from './dates/local-date';
+import { getLocalTime } from './dates/local-time';
 import {
   assertProperty,
   instantArbitrary,

@@ -1,6 +1,6 @@
+import { addDays, MIN_DATE, type LocalDate } from './dates/local-date';
+import type { DayPart } from './dates/local-time';
 import type { Entitlement } from './entitlement';
-import { addDays, MIN_DATE, type LocalDate } from './local-date';
-import type { DayPart } from './local-time';
 
 export const FREE_HISTORY_DAY_COUNT = 30;
 

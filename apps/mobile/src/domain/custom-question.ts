@@ -1,4 +1,4 @@
-import type { LocalDate } from './local-date';
+import type { LocalDate } from './dates/local-date';
 import { getNameKey, TEXT_LIMITS, validateText } from './text';
 
 export const MAX_ACTIVE_QUESTION_COUNT = 10;

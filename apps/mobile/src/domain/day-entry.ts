@@ -1,4 +1,4 @@
-import type { LocalDate } from './local-date';
+import type { LocalDate } from './dates/local-date';
 
 export const MIDDAY_STATUSES = ['yes', 'no', 'switched'] as const;
 export const DONE_ANSWERS = ['yes', 'partly', 'no'] as const;

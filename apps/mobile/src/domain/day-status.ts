@@ -1,5 +1,5 @@
+import { listDates, type DateRange, type LocalDate } from './dates/local-date';
 import type { DayEntry, DoneAnswer } from './day-entry';
-import { listDates, type DateRange, type LocalDate } from './local-date';
 
 export type DayStatus = 'done' | 'partly' | 'notDone' | 'notRecorded' | 'noEntry' | 'future';
 

@@ -1,6 +1,6 @@
-import type { LocalDate } from './local-date';
-import type { DayPart } from './local-time';
-import type { PeriodKind } from './period';
+import type { LocalDate } from './dates/local-date';
+import type { DayPart } from './dates/local-time';
+import type { PeriodKind } from './dates/period';
 
 /** Identifies the unsaved text of one check-in, or of one review by its period's first date. */
 export interface FormDraftKey {

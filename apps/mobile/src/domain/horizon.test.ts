@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import { addDays } from './dates/local-date';
+import { getLocalTime } from './dates/local-time';
+import { getStartOfDay } from './dates/start-of-day';
 import {
   countFilledCells,
   countSecondsToNextPercent,
@@ -9,9 +12,6 @@ import {
   getTimeLeft,
   isBeyondHorizon,
 } from './horizon';
-import { addDays } from './local-date';
-import { getLocalTime } from './local-time';
-import { getStartOfDay } from './start-of-day';
 import { assertProperty, instantArbitrary, timeZoneArbitrary } from '../../test/property-testing';
 
 const DAY_SECONDS = 86_400;

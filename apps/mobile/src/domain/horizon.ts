@@ -1,6 +1,6 @@
-import { countDaysBetween, type LocalDate } from './local-date';
-import { getLocalTime } from './local-time';
-import { getStartOfDay } from './start-of-day';
+import { countDaysBetween, type LocalDate } from './dates/local-date';
+import { getLocalTime } from './dates/local-time';
+import { getStartOfDay } from './dates/start-of-day';
 
 const DAYS_PER_YEAR = 365.2425;
 

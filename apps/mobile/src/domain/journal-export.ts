@@ -1,5 +1,5 @@
+import type { LocalDate } from './dates/local-date';
 import type { Journal } from './journal';
-import type { LocalDate } from './local-date';
 
 export const EXPORT_SCHEMA_VERSION = 1;
 

@@ -1,8 +1,8 @@
 import type { CustomAnswer, CustomQuestion } from './custom-question';
 import type { DayEntry } from './day-entry';
-import type { Action, Goal } from './goal';
+import type { Action, Goal } from './goals/goal';
 import type { Profile } from './profile';
-import type { Review } from './review';
+import type { Review } from './reviews/review';
 import type { Value } from './value';
 
 /** Every saved record. Form drafts and the entitlement are not part of the journal. */

@@ -1,5 +1,5 @@
+import type { LocalDate } from './dates/local-date';
 import type { FieldErrors } from './field-errors';
-import type { LocalDate } from './local-date';
 
 export const MIN_LIFESPAN_YEARS = 50;
 export const MAX_LIFESPAN_YEARS = 120;

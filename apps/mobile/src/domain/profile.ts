@@ -1,4 +1,4 @@
-import type { LocalDate } from './local-date';
+import type { LocalDate } from './dates/local-date';
 import { TEXT_LIMITS, validateText } from './text';
 
 /** A wall-clock time as 24-hour `HH:mm`. */

@@ -1,6 +1,6 @@
-import { getEveningDate } from './evening';
-import type { LocalDate } from './local-date';
-import type { LocalTime } from './local-time';
+import { getEveningDate } from './check-in/evening';
+import type { LocalDate } from './dates/local-date';
+import type { LocalTime } from './dates/local-time';
 import type { Profile, TimeOfDay } from './profile';
 
 /** The time of each daily reminder, or null for one that is off. */

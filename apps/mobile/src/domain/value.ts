@@ -1,4 +1,4 @@
-import type { LocalDate } from './local-date';
+import type { LocalDate } from './dates/local-date';
 import { getNameKey, TEXT_LIMITS, validateText } from './text';
 
 export interface Value {

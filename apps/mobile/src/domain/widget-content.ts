@@ -1,3 +1,5 @@
+import { getWeekdayIndex, type LocalDate } from './dates/local-date';
+import { DAY_PART_LABELS, DAY_PARTS, getLocalTime, type DayPart } from './dates/local-time';
 import {
   countFilledCells,
   getLivedPercent,
@@ -5,8 +7,6 @@ import {
   isBeyondHorizon,
   type Horizon,
 } from './horizon';
-import { getWeekdayIndex, type LocalDate } from './local-date';
-import { DAY_PART_LABELS, DAY_PARTS, getLocalTime, type DayPart } from './local-time';
 
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 

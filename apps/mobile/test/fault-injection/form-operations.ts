@@ -6,17 +6,17 @@ import {
   REVIEW_KEYS,
 } from './journal-model';
 import { createFormDraft } from '../../src/application/forms/form-draft';
-import { createEmptyDayEntry } from '../../src/domain/day-entry';
 import {
   getAnswerFieldName,
   toCustomAnswers,
   toEveningAnswers,
   toEveningFields,
-} from '../../src/domain/evening-form';
-import { toMiddayAnswers } from '../../src/domain/midday';
-import { EMPTY_MORNING_FIELDS, toMorningChanges } from '../../src/domain/morning';
-import { getPeriod } from '../../src/domain/period';
-import { toReviewAnswers, toReviewFields } from '../../src/domain/review-fields';
+} from '../../src/domain/check-in/evening-form';
+import { toMiddayAnswers } from '../../src/domain/check-in/midday';
+import { EMPTY_MORNING_FIELDS, toMorningChanges } from '../../src/domain/check-in/morning';
+import { getPeriod } from '../../src/domain/dates/period';
+import { createEmptyDayEntry } from '../../src/domain/day-entry';
+import { toReviewAnswers, toReviewFields } from '../../src/domain/reviews/review-fields';
 import { replaceCustomAnswers } from '../../src/infrastructure/database/custom-answer-repository';
 import {
   deleteDay,

@@ -1,4 +1,4 @@
-import { DAY_PARTS } from '../../src/domain/local-time';
+import { DAY_PARTS } from '../../src/domain/dates/local-time';
 import { findFormDraft } from '../../src/infrastructure/database/form-draft-repository';
 import { readJournal } from '../../src/infrastructure/database/journal-repository';
 import { listValuesWithUsage } from '../../src/infrastructure/database/value-repository';

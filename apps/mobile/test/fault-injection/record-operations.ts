@@ -1,5 +1,5 @@
 import { listCurrentActions } from './journal-model';
-import { GOAL_STATUSES } from '../../src/domain/goal';
+import { GOAL_STATUSES } from '../../src/domain/goals/goal';
 import {
   deleteAction,
   insertActions,

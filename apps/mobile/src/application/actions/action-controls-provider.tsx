@@ -7,7 +7,7 @@ import { ActionControlsContext, type ActionControls } from './action-controls';
 import { AddActionSheet } from './add-action-sheet';
 import { EditActionSheet } from './edit-action-sheet';
 import { useActionRemoval } from './use-action-removal';
-import type { Action } from '../../domain/goal';
+import type { Action } from '../../domain/goals/goal';
 import { SaveErrorNotice } from '../../shared/components/save-error-notice';
 import { Snackbar } from '../../shared/components/snackbar';
 import { formatCount } from '../../shared/format/number-format';

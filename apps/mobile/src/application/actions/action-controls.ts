@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { Action } from '../../domain/goal';
+import type { Action } from '../../domain/goals/goal';
 
 export interface ActionControls {
   /** Without `goalId` the sheet asks for a goal. */

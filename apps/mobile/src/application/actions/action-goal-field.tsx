@@ -1,8 +1,8 @@
 import { spacing } from '@firsthand/design-tokens';
 import { StyleSheet, View } from 'react-native';
 
-import type { NewActionFields } from '../../domain/action-form';
-import type { Goal } from '../../domain/goal';
+import type { NewActionFields } from '../../domain/goals/action-form';
+import type { Goal } from '../../domain/goals/goal';
 import { TEXT_LIMITS } from '../../domain/text';
 import { Chip, ChipRow } from '../../shared/components/chip';
 import { FieldLabel } from '../../shared/components/field-label';

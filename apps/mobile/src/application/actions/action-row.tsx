@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { useActionControls } from './action-controls';
-import { isActionOverdue, type Action } from '../../domain/goal';
+import { isActionOverdue, type Action } from '../../domain/goals/goal';
 import { Checkbox } from '../../shared/components/checkbox';
 import { SaveErrorNotice } from '../../shared/components/save-error-notice';
 import { SwipeToRemove } from '../../shared/components/swipe-to-remove';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { ActionGoalField } from './action-goal-field';
-import { validateNewAction, type NewActionFields } from '../../domain/action-form';
-import { listActiveGoals, type Goal } from '../../domain/goal';
-import type { LocalDate } from '../../domain/local-date';
+import type { LocalDate } from '../../domain/dates/local-date';
+import { validateNewAction, type NewActionFields } from '../../domain/goals/action-form';
+import { listActiveGoals, type Goal } from '../../domain/goals/goal';
 import { sanitizeText, TEXT_LIMITS } from '../../domain/text';
 import { insertActions } from '../../infrastructure/database/action-repository';
 import { findOrCreateGoal } from '../../infrastructure/database/goal-repository';

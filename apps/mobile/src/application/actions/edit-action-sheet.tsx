@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useActionControls } from './action-controls';
-import { validateActionText, type Action } from '../../domain/goal';
+import { validateActionText, type Action } from '../../domain/goals/goal';
 import { TEXT_LIMITS } from '../../domain/text';
 import { ListRow } from '../../shared/components/list-row';
 import { TextPromptSheet } from '../../shared/components/text-prompt-sheet';

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import type { StoredAction } from '../../domain/goal';
+import type { StoredAction } from '../../domain/goals/goal';
 import { deleteAction, restoreActions } from '../../infrastructure/database/action-repository';
 import type { DatabaseTask } from '../../infrastructure/database/database';
 import { useGoals } from '../queries/goal-queries';

@@ -2,8 +2,8 @@ import { spacing } from '@firsthand/design-tokens';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import type { LocalDate } from '../../domain/dates/local-date';
 import { MIN_BIRTH_DATE } from '../../domain/lifespan';
-import type { LocalDate } from '../../domain/local-date';
 import { Card } from '../../shared/components/card';
 import { FieldLabel } from '../../shared/components/field-label';
 import { FieldMessage } from '../../shared/components/field-message';

@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 
 import { ScreenHeader } from './screen-header';
-import type { LocalDate } from '../../domain/local-date';
-import { DAY_PART_LABELS, type DayPart } from '../../domain/local-time';
+import type { LocalDate } from '../../domain/dates/local-date';
+import { DAY_PART_LABELS, type DayPart } from '../../domain/dates/local-time';
 import { formatDate } from '../../shared/format/date-format';
 import { joinLabels } from '../../shared/format/label-format';
 

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { isCheckInLocked } from '../../domain/access';
-import { isLocalDate, type LocalDate } from '../../domain/local-date';
-import type { DayPart } from '../../domain/local-time';
+import { isLocalDate, type LocalDate } from '../../domain/dates/local-date';
+import type { DayPart } from '../../domain/dates/local-time';
 import { useCurrentTime } from '../current-time';
 import { getCheckInPath } from '../navigation';
 import { AccessGate } from './access-gate';

@@ -1,5 +1,5 @@
+import { getLocalTime } from '../../domain/dates/local-time';
 import { getExportFileName, serializeExport } from '../../domain/journal-export';
-import { getLocalTime } from '../../domain/local-time';
 import { readJournal } from '../../infrastructure/database/journal-repository';
 import type { Services } from '../services';
 

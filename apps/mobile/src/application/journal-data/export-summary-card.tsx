@@ -1,8 +1,8 @@
 import { spacing } from '@firsthand/design-tokens';
 import { StyleSheet, View } from 'react-native';
 
+import { getTimestampDate } from '../../domain/dates/local-time';
 import type { JournalExport } from '../../domain/journal-export';
-import { getTimestampDate } from '../../domain/local-time';
 import { Card } from '../../shared/components/card';
 import { Text } from '../../shared/components/text';
 import { formatDate } from '../../shared/format/date-format';

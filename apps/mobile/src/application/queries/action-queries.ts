@@ -1,7 +1,7 @@
 import { useDatabaseMutation } from './use-database-mutation';
 import { useDatabaseQuery, usePagedDatabaseQuery } from './use-database-query';
-import type { StoredAction } from '../../domain/goal';
-import type { DateRange } from '../../domain/local-date';
+import type { DateRange } from '../../domain/dates/local-date';
+import type { StoredAction } from '../../domain/goals/goal';
 import {
   countCompletedActions,
   listActions,

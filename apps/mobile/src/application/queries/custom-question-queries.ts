@@ -1,5 +1,5 @@
 import { useDatabaseQuery } from './use-database-query';
-import type { LocalDate } from '../../domain/local-date';
+import type { LocalDate } from '../../domain/dates/local-date';
 import { listCustomAnswers } from '../../infrastructure/database/custom-answer-repository';
 import { listCustomQuestions } from '../../infrastructure/database/custom-question-repository';
 

@@ -1,5 +1,5 @@
 import { useDatabaseQuery } from './use-database-query';
-import type { DateRange, LocalDate } from '../../domain/local-date';
+import type { DateRange, LocalDate } from '../../domain/dates/local-date';
 import { findDayEntry, listDayMetrics } from '../../infrastructure/database/day-repository';
 
 export function useDayEntry(date: LocalDate) {

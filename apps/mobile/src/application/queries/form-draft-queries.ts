@@ -1,6 +1,6 @@
 import { useDatabaseQuery } from './use-database-query';
+import type { DateRange } from '../../domain/dates/local-date';
 import type { FormDraftKey } from '../../domain/form-draft';
-import type { DateRange } from '../../domain/local-date';
 import { listFormDraftKeys } from '../../infrastructure/database/form-draft-repository';
 
 export function useFormDraftKeys(range: DateRange) {

@@ -1,5 +1,5 @@
 import { useProfile } from './profile-queries';
-import { getReadingProgress, type ReadingProgress } from '../../domain/collection';
+import { getReadingProgress, type ReadingProgress } from '../../domain/learn/collection';
 import type { Profile } from '../../domain/profile';
 import { useCurrentTime } from '../current-time';
 

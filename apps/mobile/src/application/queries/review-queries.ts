@@ -1,12 +1,12 @@
 import { useProfile } from './profile-queries';
 import { useDatabaseQuery } from './use-database-query';
-import { getTimestampDate } from '../../domain/local-time';
-import type { Period } from '../../domain/period';
+import { getTimestampDate } from '../../domain/dates/local-time';
+import type { Period } from '../../domain/dates/period';
 import {
   getLastEndedWeek,
   isReviewPending,
   type ScheduleDates,
-} from '../../domain/review-schedule';
+} from '../../domain/reviews/review-schedule';
 import { listOverviews } from '../../infrastructure/database/review-overview-repository';
 import { findReview } from '../../infrastructure/database/review-repository';
 import { useCurrentTime } from '../current-time';

@@ -11,12 +11,12 @@ import {
   textSchema,
   timestampSchema,
 } from './field-schemas';
+import { PERIOD_KINDS } from '../dates/period';
 import { DONE_ANSWERS, FOLLOWED_RULE_ANSWERS, MIDDAY_STATUSES } from '../day-entry';
-import { GOAL_STATUSES } from '../goal';
+import { GOAL_STATUSES } from '../goals/goal';
 import { EXPORT_SCHEMA_VERSION } from '../journal-export';
 import { MAX_LIFESPAN_YEARS, MIN_LIFESPAN_YEARS } from '../lifespan';
-import { PERIOD_KINDS } from '../period';
-import { REVIEW_CAUSES, REVIEW_STATUSES } from '../review';
+import { REVIEW_CAUSES, REVIEW_STATUSES } from '../reviews/review';
 
 const optionalIdSchema = v.nullish(idSchema, null);
 const optionalTextSchema = v.nullish(textSchema, null);

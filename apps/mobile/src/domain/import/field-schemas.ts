@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { isLocalDate } from '../local-date';
+import { isLocalDate } from '../dates/local-date';
 
 const SURROGATE_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 const FIRST_28_DAYS_PATTERN = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/;

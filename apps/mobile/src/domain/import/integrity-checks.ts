@@ -1,7 +1,7 @@
 import type { ExportFile } from './export-file-schema';
 import type { ImportProblem } from './import-problem';
+import { getPeriod } from '../dates/period';
 import type { Journal } from '../journal';
-import { getPeriod } from '../period';
 import { getNameKey } from '../text';
 
 type ListName = Exclude<keyof Journal, 'profile'>;

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { EveningEditor } from './form/evening-editor';
 import { EveningSummary } from './summary/evening-summary';
 import { useEveningDay } from './use-evening-day';
-import { isEveningSaved } from '../../domain/evening';
-import type { LocalDate } from '../../domain/local-date';
+import { isEveningSaved } from '../../domain/check-in/evening';
+import type { LocalDate } from '../../domain/dates/local-date';
 import { DoubleTapGuard } from '../../shared/components/double-tap-guard';
 import { Screen } from '../../shared/components/screen';
 

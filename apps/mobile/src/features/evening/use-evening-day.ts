@@ -6,9 +6,9 @@ import {
 import { useDayEntry } from '../../application/queries/day-queries';
 import { useGoals } from '../../application/queries/goal-queries';
 import { useValues } from '../../application/queries/value-queries';
-import type { EveningRecords } from '../../domain/evening-form';
-import { getGoalTitle, type Action } from '../../domain/goal';
-import type { LocalDate } from '../../domain/local-date';
+import type { EveningRecords } from '../../domain/check-in/evening-form';
+import type { LocalDate } from '../../domain/dates/local-date';
+import { getGoalTitle, type Action } from '../../domain/goals/goal';
 import { getValueName } from '../../domain/value';
 
 export interface EveningDay extends EveningRecords {

@@ -6,7 +6,7 @@ import type { GoalSection } from './goal-detail-queries';
 import { useActionControls } from '../../application/actions/action-controls';
 import { ActionRow } from '../../application/actions/action-row';
 import { useCurrentTime } from '../../application/current-time';
-import type { GoalOverview } from '../../domain/goal-overview';
+import type { GoalOverview } from '../../domain/goals/goal-overview';
 import { Icon } from '../../shared/components/icon';
 import { IconButton } from '../../shared/components/icon-button';
 import { ListCard } from '../../shared/components/list-card';

@@ -4,7 +4,7 @@ import {
   usePagedDatabaseQuery,
 } from '../../application/queries/use-database-query';
 import type { DayEntry } from '../../domain/day-entry';
-import type { StoredAction } from '../../domain/goal';
+import type { StoredAction } from '../../domain/goals/goal';
 import {
   countActionsByGoal,
   listActionsByGoal,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { GoalRecordCounts } from './goal-detail-queries';
 import { GOAL_STATUS_LABELS } from './goal-labels';
-import type { Goal } from '../../domain/goal';
+import type { Goal } from '../../domain/goals/goal';
 import { HeroCard } from '../../shared/components/hero-card';
 import { Text } from '../../shared/components/text';
 import { joinLabels } from '../../shared/format/label-format';

@@ -1,4 +1,4 @@
-import { GOAL_STATUSES, type GoalStatus } from '../../domain/goal';
+import { GOAL_STATUSES, type GoalStatus } from '../../domain/goals/goal';
 
 export const GOAL_STATUS_LABELS: Record<GoalStatus, string> = {
   active: 'Active',

@@ -9,7 +9,7 @@ import { useCurrentTime } from '../../application/current-time';
 import { useAccess } from '../../application/queries/entitlement-queries';
 import { isDateLocked } from '../../domain/access';
 import type { DayEntry } from '../../domain/day-entry';
-import type { Action } from '../../domain/goal';
+import type { Action } from '../../domain/goals/goal';
 import { ListScreen } from '../../shared/components/list-screen';
 import { formatActionDate } from '../../shared/format/action-date-format';
 import { formatCount } from '../../shared/format/number-format';

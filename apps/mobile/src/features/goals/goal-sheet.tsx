@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GOAL_STATUS_OPTIONS } from './goal-labels';
 import { useDatabaseMutation } from '../../application/queries/use-database-mutation';
-import { validateGoalTitle, type Goal, type GoalFields } from '../../domain/goal';
+import { validateGoalTitle, type Goal, type GoalFields } from '../../domain/goals/goal';
 import { sanitizeText, TEXT_LIMITS } from '../../domain/text';
 import type { Value } from '../../domain/value';
 import { saveGoal } from '../../infrastructure/database/goal-repository';

@@ -4,7 +4,7 @@ import { useDeleteGoal, type GoalRecordCounts } from './goal-detail-queries';
 import { GoalSheet } from './goal-sheet';
 import { useActionControls } from '../../application/actions/action-controls';
 import { closeScreen } from '../../application/navigation';
-import type { Goal } from '../../domain/goal';
+import type { Goal } from '../../domain/goals/goal';
 import type { Value } from '../../domain/value';
 import { Chip, ChipRow } from '../../shared/components/chip';
 import { ConfirmSheet } from '../../shared/components/confirm-sheet';

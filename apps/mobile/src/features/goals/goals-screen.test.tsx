@@ -13,7 +13,7 @@ import {
   pressRadio,
   pressTab,
 } from '../../../test/user-actions';
-import { listDates } from '../../domain/local-date';
+import { listDates } from '../../domain/dates/local-date';
 
 const TITLE_LABEL = 'What do you want to achieve?';
 

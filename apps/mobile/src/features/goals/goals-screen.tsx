@@ -9,7 +9,7 @@ import { useGoalOverviews } from './use-goal-overviews';
 import { ActionControlsProvider } from '../../application/actions/action-controls-provider';
 import { ScreenHeader } from '../../application/components/screen-header';
 import { useValues } from '../../application/queries/value-queries';
-import type { Goal, GoalStatus } from '../../domain/goal';
+import type { Goal, GoalStatus } from '../../domain/goals/goal';
 import { getValueName } from '../../domain/value';
 import { Button } from '../../shared/components/button';
 import { EmptyState } from '../../shared/components/empty-state';

@@ -2,8 +2,8 @@ import { useCurrentTime } from '../../application/current-time';
 import { useGoals } from '../../application/queries/goal-queries';
 import { useDatabaseQuery } from '../../application/queries/use-database-query';
 import { getFreeHistoryStart } from '../../domain/access';
-import { buildGoalOverview, type GoalOverview } from '../../domain/goal-overview';
-import { MAX_DATE } from '../../domain/local-date';
+import { MAX_DATE } from '../../domain/dates/local-date';
+import { buildGoalOverview, type GoalOverview } from '../../domain/goals/goal-overview';
 import { countOverdueActions, listActions } from '../../infrastructure/database/action-repository';
 
 /** Returns undefined while loading. */

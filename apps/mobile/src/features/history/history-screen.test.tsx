@@ -12,7 +12,7 @@ import {
 import { DAY_30, DAY_31 } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import { fillField, flushUpdates, pressButton, pressRadio } from '../../../test/user-actions';
-import { listDates } from '../../domain/local-date';
+import { listDates } from '../../domain/dates/local-date';
 import { saveFormDraft } from '../../infrastructure/database/form-draft-repository';
 
 const SEARCH_LABEL = 'Search your words';

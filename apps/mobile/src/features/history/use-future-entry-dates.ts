@@ -1,6 +1,6 @@
 import { useCurrentTime } from '../../application/current-time';
 import { useDayMetrics } from '../../application/queries/day-queries';
-import { addDays, MAX_DATE, type LocalDate } from '../../domain/local-date';
+import { addDays, MAX_DATE, type LocalDate } from '../../domain/dates/local-date';
 
 /** The dates of entries that travel west has left after today, in ascending order. */
 export function useFutureEntryDates(): LocalDate[] {

@@ -5,8 +5,8 @@ import { ProgressCard } from './progress-card';
 import { TimeLeftRing } from './time-left-ring';
 import { useLiveFigure } from './use-live-figure';
 import { useCurrentTime } from '../../application/current-time';
+import type { LocalDate } from '../../domain/dates/local-date';
 import { createHorizon, getLivedPercent, isBeyondHorizon } from '../../domain/horizon';
-import type { LocalDate } from '../../domain/local-date';
 
 interface HorizonFiguresProps {
   birthDate: LocalDate;

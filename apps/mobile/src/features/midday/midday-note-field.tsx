@@ -1,8 +1,8 @@
 import type { FormDraft } from '../../application/forms/form-draft';
 import { FormTextField } from '../../application/forms/form-text-field';
 import { useFormField } from '../../application/forms/use-form-field';
+import type { MiddayFields } from '../../domain/check-in/midday';
 import type { MiddayStatus } from '../../domain/day-entry';
-import type { MiddayFields } from '../../domain/midday';
 import { TEXT_LIMITS } from '../../domain/text';
 
 type Placeholders = Record<MiddayStatus | 'unanswered', string>;

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import { getCheckInPath } from '../../application/navigation';
+import type { LocalDate } from '../../domain/dates/local-date';
 import type { DayEntry } from '../../domain/day-entry';
-import type { LocalDate } from '../../domain/local-date';
 import { OutcomeCard } from '../../shared/components/outcome-card';
 import { NO_OUTCOME_LABEL } from '../../shared/format/answer-labels';
 

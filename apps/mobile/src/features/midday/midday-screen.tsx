@@ -2,8 +2,8 @@ import { MiddayForm } from './midday-form';
 import { CheckInRoute } from '../../application/components/check-in-route';
 import { useFormDraft } from '../../application/forms/use-form-draft';
 import { useDayEntry } from '../../application/queries/day-queries';
-import type { LocalDate } from '../../domain/local-date';
-import { toMiddayFields, validateMidday } from '../../domain/midday';
+import { toMiddayFields, validateMidday } from '../../domain/check-in/midday';
+import type { LocalDate } from '../../domain/dates/local-date';
 import { Screen } from '../../shared/components/screen';
 
 export function MiddayScreen() {

@@ -4,8 +4,8 @@ import { Keyboard } from 'react-native';
 import { GoalPickerSheet } from './goal-picker-sheet';
 import type { FormDraft } from '../../application/forms/form-draft';
 import { useFormField } from '../../application/forms/use-form-field';
-import { getGoalTitle, type Goal } from '../../domain/goal';
-import type { MorningFields } from '../../domain/morning';
+import type { MorningFields } from '../../domain/check-in/morning';
+import { getGoalTitle, type Goal } from '../../domain/goals/goal';
 import { ListCard } from '../../shared/components/list-card';
 import { ListRow } from '../../shared/components/list-row';
 

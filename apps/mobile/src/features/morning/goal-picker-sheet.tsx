@@ -1,5 +1,5 @@
 import { useDatabaseMutation } from '../../application/queries/use-database-mutation';
-import { validateGoalTitle, type Goal } from '../../domain/goal';
+import { validateGoalTitle, type Goal } from '../../domain/goals/goal';
 import { TEXT_LIMITS } from '../../domain/text';
 import { findOrCreateGoal } from '../../infrastructure/database/goal-repository';
 import { ListCard } from '../../shared/components/list-card';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FormDraft } from '../../application/forms/form-draft';
 import { FormInlineTextField } from '../../application/forms/form-text-field';
-import type { MorningFields } from '../../domain/morning';
+import type { MorningFields } from '../../domain/check-in/morning';
 import { TEXT_LIMITS } from '../../domain/text';
 import { FieldLabel } from '../../shared/components/field-label';
 import { ListCard } from '../../shared/components/list-card';

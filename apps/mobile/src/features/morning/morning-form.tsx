@@ -1,9 +1,9 @@
+import { ConceptQuestion } from './concept-question';
 import { GoalField } from './goal-field';
 import { IfThenFields } from './if-then-fields';
 import { SuggestionList } from './suggestion-list';
+import { ValuePicker } from './value-picker';
 import { CheckInHeader } from '../../application/components/check-in-header';
-import { ConceptQuestion } from '../../application/components/concept-question';
-import { ValuePicker } from '../../application/components/value-picker';
 import { useCurrentTime } from '../../application/current-time';
 import type { FormDraft } from '../../application/forms/form-draft';
 import { FormErrorNotice } from '../../application/forms/form-error-notice';
@@ -12,11 +12,11 @@ import { RestoredDraftNotice } from '../../application/forms/restored-draft-noti
 import { useFormField } from '../../application/forms/use-form-field';
 import { useFormSubmit } from '../../application/forms/use-form-submit';
 import { closeScreen } from '../../application/navigation';
+import { toMorningChanges, type MorningFields } from '../../domain/check-in/morning';
+import type { MorningSuggestion } from '../../domain/check-in/morning-suggestions';
+import type { LocalDate } from '../../domain/dates/local-date';
 import type { DayEntry } from '../../domain/day-entry';
-import type { Goal } from '../../domain/goal';
-import type { LocalDate } from '../../domain/local-date';
-import { toMorningChanges, type MorningFields } from '../../domain/morning';
-import type { MorningSuggestion } from '../../domain/morning-suggestions';
+import type { Goal } from '../../domain/goals/goal';
 import { TEXT_LIMITS } from '../../domain/text';
 import type { ValueWithUsage } from '../../domain/value';
 import { saveMorningAnswers } from '../../infrastructure/database/day-repository';

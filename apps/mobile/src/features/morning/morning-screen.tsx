@@ -5,8 +5,8 @@ import { useFormDraft } from '../../application/forms/use-form-draft';
 import { useDayEntry } from '../../application/queries/day-queries';
 import { useGoals } from '../../application/queries/goal-queries';
 import { useValues } from '../../application/queries/value-queries';
-import type { LocalDate } from '../../domain/local-date';
-import { toMorningFields, validateMorning } from '../../domain/morning';
+import { toMorningFields, validateMorning } from '../../domain/check-in/morning';
+import type { LocalDate } from '../../domain/dates/local-date';
 import { Screen } from '../../shared/components/screen';
 
 export function MorningScreen() {

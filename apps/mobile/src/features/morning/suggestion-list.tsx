@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import type { FormDraft } from '../../application/forms/form-draft';
-import type { MorningFields } from '../../domain/morning';
-import { applySuggestion, type MorningSuggestion } from '../../domain/morning-suggestions';
+import type { MorningFields } from '../../domain/check-in/morning';
+import { applySuggestion, type MorningSuggestion } from '../../domain/check-in/morning-suggestions';
 import { sanitizeText } from '../../domain/text';
 import { Icon } from '../../shared/components/icon';
 import { ListCard } from '../../shared/components/list-card';

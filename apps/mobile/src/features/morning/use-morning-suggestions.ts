@@ -5,14 +5,14 @@ import { useGoals } from '../../application/queries/goal-queries';
 import { useReview } from '../../application/queries/review-queries';
 import { useValues } from '../../application/queries/value-queries';
 import { isDateLocked } from '../../domain/access';
-import { addDays, type LocalDate } from '../../domain/local-date';
 import {
   listMorningSuggestions,
   type MorningSuggestion,
   clearInactiveReferences,
-} from '../../domain/morning-suggestions';
-import { getPeriod, getPreviousPeriod } from '../../domain/period';
-import { isReviewLocked } from '../../domain/review';
+} from '../../domain/check-in/morning-suggestions';
+import { addDays, type LocalDate } from '../../domain/dates/local-date';
+import { getPeriod, getPreviousPeriod } from '../../domain/dates/period';
+import { isReviewLocked } from '../../domain/reviews/review';
 
 /** Returns undefined while loading. Text outside the history window is not offered. */
 export function useMorningSuggestions(date: LocalDate): MorningSuggestion[] | undefined {

@@ -1,5 +1,5 @@
 import { FREE_HISTORY_DAY_COUNT } from '../../domain/access';
-import type { DayPart } from '../../domain/local-time';
+import type { DayPart } from '../../domain/dates/local-time';
 
 export interface IntroCard {
   dayPart: DayPart;

@@ -4,7 +4,7 @@ import { DataSection } from './data/data-section';
 import { DirectionSection } from './direction-section';
 import { ProfileHeader } from './identity/profile-header';
 import { CheckInSettings } from './settings/check-in-settings';
-import { SubscriptionSection } from '../../application/components/subscription-section';
+import { SubscriptionSection } from './subscription-section';
 import { useJournalCounts } from '../../application/queries/journal-count-queries';
 import { useProfile } from '../../application/queries/profile-queries';
 import { useValues } from '../../application/queries/value-queries';

@@ -1,7 +1,7 @@
 import { PeriodTitle } from './period-title';
 import { ReviewHeader } from './review-header';
 import { PeriodSummaryView } from './summary/period-summary-view';
-import type { PeriodSummary } from '../../domain/period-summary';
+import type { PeriodSummary } from '../../domain/reviews/period-summary';
 import { Notice } from '../../shared/components/notice';
 import { Screen } from '../../shared/components/screen';
 import { formatDate } from '../../shared/format/date-format';

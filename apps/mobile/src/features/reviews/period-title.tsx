@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeEntryCount } from './review-labels';
 import { useCurrentTime } from '../../application/current-time';
-import type { PeriodSummary } from '../../domain/period-summary';
+import type { PeriodSummary } from '../../domain/reviews/period-summary';
 import { Text } from '../../shared/components/text';
 import { formatPeriod } from '../../shared/format/period-format';
 

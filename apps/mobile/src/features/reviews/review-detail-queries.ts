@@ -3,13 +3,13 @@ import { useDeleteWithDrafts } from '../../application/forms/use-delete-with-dra
 import { useAccess } from '../../application/queries/entitlement-queries';
 import { useDatabaseQuery } from '../../application/queries/use-database-query';
 import { useValues } from '../../application/queries/value-queries';
+import { getPreviousPeriod, type Period } from '../../domain/dates/period';
 import type { FormDraftKey } from '../../domain/form-draft';
-import { getPreviousPeriod, type Period } from '../../domain/period';
 import {
   buildPeriodSummary,
   type PeriodRecords,
   type PeriodSummary,
-} from '../../domain/period-summary';
+} from '../../domain/reviews/period-summary';
 import { listDayEntries } from '../../infrastructure/database/day-repository';
 import { deleteFormDraft } from '../../infrastructure/database/form-draft-repository';
 import {

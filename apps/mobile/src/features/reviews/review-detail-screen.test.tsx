@@ -5,8 +5,8 @@ import { SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import { listRerenderedFields } from '../../../test/rerendered-fields';
 import { advanceTime, fillField, pressButton, pressRadio } from '../../../test/user-actions';
-import { listDates } from '../../domain/local-date';
-import { getPeriod } from '../../domain/period';
+import { listDates } from '../../domain/dates/local-date';
+import { getPeriod } from '../../domain/dates/period';
 import { findReview } from '../../infrastructure/database/review-repository';
 
 const WEEK = getPeriod('week', '2027-01-04');

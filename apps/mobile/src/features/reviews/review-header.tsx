@@ -4,7 +4,7 @@ import { useDeleteReview } from './review-detail-queries';
 import { ScreenHeader } from '../../application/components/screen-header';
 import { useCurrentTime } from '../../application/current-time';
 import { closeScreen } from '../../application/navigation';
-import type { Period } from '../../domain/period';
+import type { Period } from '../../domain/dates/period';
 import { ConfirmSheet } from '../../shared/components/confirm-sheet';
 import { IconButton } from '../../shared/components/icon-button';
 import { formatPeriod, getReviewTitle } from '../../shared/format/period-format';

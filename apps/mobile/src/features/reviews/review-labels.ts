@@ -1,5 +1,5 @@
-import type { PeriodKind } from '../../domain/period';
-import { listNextOutcomes, type Review, type ReviewCause } from '../../domain/review';
+import type { PeriodKind } from '../../domain/dates/period';
+import { listNextOutcomes, type Review, type ReviewCause } from '../../domain/reviews/review';
 import type { TimelineItem } from '../../shared/components/timeline';
 import { formatCount } from '../../shared/format/number-format';
 

@@ -4,7 +4,7 @@ import { buildDay, buildReview } from '../../../test/builders';
 import { SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import { advanceTime, fillField, goBack, pressButton, pressTab } from '../../../test/user-actions';
-import { addDays } from '../../domain/local-date';
+import { addDays } from '../../domain/dates/local-date';
 
 const NEW_PROFILE = { createdAt: '2027-01-11T08:00:00.000Z' };
 

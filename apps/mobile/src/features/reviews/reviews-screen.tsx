@@ -6,7 +6,7 @@ import { HistoryListCell } from '../../application/components/history-list-cell'
 import { useCurrentTime } from '../../application/current-time';
 import { getReviewPath } from '../../application/navigation';
 import { useAccess } from '../../application/queries/entitlement-queries';
-import { isReviewLocked } from '../../domain/review';
+import { isReviewLocked } from '../../domain/reviews/review';
 import { ListCard } from '../../shared/components/list-card';
 import { ListScreen } from '../../shared/components/list-screen';
 import { Screen } from '../../shared/components/screen';

@@ -9,7 +9,7 @@ import {
   type Action,
   type Goal,
   isGoalActive,
-} from '../../domain/goal';
+} from '../../domain/goals/goal';
 import { Card } from '../../shared/components/card';
 import { Disclosure } from '../../shared/components/disclosure';
 import { Divider } from '../../shared/components/divider';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { LinkCard } from './link-card';
-import { listActiveGoals, type Goal } from '../../domain/goal';
+import { listActiveGoals, type Goal } from '../../domain/goals/goal';
 import { formatNumber } from '../../shared/format/number-format';
 
 export function GoalsCard({ goals }: { goals: Goal[] }) {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { useCurrentTime } from '../../application/current-time';
 import { getReviewPath } from '../../application/navigation';
-import type { Period } from '../../domain/period';
+import type { Period } from '../../domain/dates/period';
 import { ListCard } from '../../shared/components/list-card';
 import { ListRow } from '../../shared/components/list-row';
 import { formatPeriod } from '../../shared/format/period-format';

@@ -7,7 +7,7 @@ import { getCheckInPath } from '../../application/navigation';
 import { useAccess } from '../../application/queries/entitlement-queries';
 import { useDatabaseMutation } from '../../application/queries/use-database-mutation';
 import { useDatabaseQuery } from '../../application/queries/use-database-query';
-import type { LocalDate } from '../../domain/local-date';
+import type { LocalDate } from '../../domain/dates/local-date';
 import {
   findDismissedEveningDate,
   saveDismissedEveningDate,

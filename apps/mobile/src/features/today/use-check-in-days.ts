@@ -2,10 +2,10 @@ import { useCurrentTime } from '../../application/current-time';
 import { useCustomAnswers } from '../../application/queries/custom-question-queries';
 import { useDayEntry } from '../../application/queries/day-queries';
 import { useFormDraftKeys } from '../../application/queries/form-draft-queries';
+import { getEveningDate, isEveningSaved } from '../../domain/check-in/evening';
+import { addDays, type LocalDate } from '../../domain/dates/local-date';
 import type { DayEntry } from '../../domain/day-entry';
-import { getEveningDate, isEveningSaved } from '../../domain/evening';
 import type { FormDraftKey } from '../../domain/form-draft';
-import { addDays, type LocalDate } from '../../domain/local-date';
 
 export interface CheckInDay {
   date: LocalDate;

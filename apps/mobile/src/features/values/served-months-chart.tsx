@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useServedDayCounts } from './value-detail-queries';
 import { useCurrentTime } from '../../application/current-time';
-import { listRecentPeriods } from '../../domain/period';
+import { listRecentPeriods } from '../../domain/dates/period';
 import { Text } from '../../shared/components/text';
 import { formatDate } from '../../shared/format/date-format';
 import { createStylesHook } from '../../shared/theme/theme';

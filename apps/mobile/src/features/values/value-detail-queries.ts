@@ -3,8 +3,8 @@ import {
   useDatabaseQuery,
   usePagedDatabaseQuery,
 } from '../../application/queries/use-database-query';
+import type { DateRange } from '../../domain/dates/local-date';
 import type { DayEntry } from '../../domain/day-entry';
-import type { DateRange } from '../../domain/local-date';
 import type { Value } from '../../domain/value';
 import {
   countDaysByValue,

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../../domain/local-date';
+import type { LocalDate } from '../../domain/dates/local-date';
 import type { ValueWithUsage } from '../../domain/value';
 import { formatRelativeDate } from '../../shared/format/date-format';
 

@@ -5,7 +5,7 @@ import { buildDay, buildValue } from '../../../test/builders';
 import { DAY_30, DAY_31, SAVE_ERROR } from '../../../test/constants';
 import { renderApp } from '../../../test/render-app';
 import { fillField, flushUpdates, pressButton, pressRadio } from '../../../test/user-actions';
-import { listDates } from '../../domain/local-date';
+import { listDates } from '../../domain/dates/local-date';
 import { findDayEntry } from '../../infrastructure/database/day-repository';
 
 const JOURNAL = {

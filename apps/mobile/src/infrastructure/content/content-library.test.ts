@@ -11,9 +11,9 @@ import {
   listQuotes,
 } from './content-library';
 import { STARTER_INDEX } from './starter-index';
-import { STARTER_COLLECTION_ID } from '../../domain/collection';
-import { BRANCHES } from '../../domain/concept';
-import { filterQuotesByAuthor } from '../../domain/quote';
+import { STARTER_COLLECTION_ID } from '../../domain/learn/collection';
+import { BRANCHES } from '../../domain/learn/concept';
+import { filterQuotesByAuthor } from '../../domain/learn/quote';
 
 const VIRTUES = [
   'rationality',

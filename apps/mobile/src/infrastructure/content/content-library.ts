@@ -1,8 +1,8 @@
 import quotes from '../../../assets/content/quotes.json';
-import type { Collection } from '../../domain/collection';
-import type { Comparison, DimFramework } from '../../domain/comparison';
-import type { Concept } from '../../domain/concept';
-import type { Quote } from '../../domain/quote';
+import type { Collection } from '../../domain/learn/collection';
+import type { Comparison, DimFramework } from '../../domain/learn/comparison';
+import type { Concept } from '../../domain/learn/concept';
+import type { Quote } from '../../domain/learn/quote';
 
 // Today needs the quotes. Every other file is required on first use, so start-up does not parse it.
 

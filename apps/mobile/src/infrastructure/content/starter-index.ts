@@ -1,4 +1,4 @@
-import type { Concept } from '../../domain/concept';
+import type { Concept } from '../../domain/learn/concept';
 
 /**
  * The thirty-day starter in reading order, so that Today can name the next concept without loading

@@ -2,8 +2,8 @@ import type { PageRequest } from './page-request';
 import { queryCount } from './query-count';
 import { insertRows } from './row-writer';
 import type { SqlExecutor, SqlValue } from './sql-connection';
-import type { Action, StoredAction } from '../../domain/goal';
-import { MAX_DATE, type DateRange, type LocalDate } from '../../domain/local-date';
+import { MAX_DATE, type DateRange, type LocalDate } from '../../domain/dates/local-date';
+import type { Action, StoredAction } from '../../domain/goals/goal';
 
 type ActionRow = { id: string; goal_id: string; date: string; done: number; text: string };
 type StoredActionRow = ActionRow & { position: number };

@@ -1,7 +1,7 @@
 import { insertRows } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
 import type { CustomAnswer } from '../../domain/custom-question';
-import type { LocalDate } from '../../domain/local-date';
+import type { LocalDate } from '../../domain/dates/local-date';
 import { normalizeSearchText } from '../../domain/text';
 
 type CustomAnswerRow = {

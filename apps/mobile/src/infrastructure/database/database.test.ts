@@ -9,7 +9,7 @@ import { buildDay } from '../../../test/builders';
 import { openNodeSqlConnection } from '../../../test/node-sql-connection';
 import { createTemporaryPath } from '../../../test/temporary-path';
 import { createSeededDatabase, createTestDatabase } from '../../../test/test-database';
-import { listDates } from '../../domain/local-date';
+import { listDates } from '../../domain/dates/local-date';
 
 const DATE = '2027-01-12';
 

@@ -9,8 +9,8 @@ import {
 } from './day-repository';
 import { buildDay, buildGoal, buildValue } from '../../../test/builders';
 import { createSeededDatabase } from '../../../test/test-database';
+import { listDates } from '../../domain/dates/local-date';
 import { createEmptyDayEntry } from '../../domain/day-entry';
-import { listDates } from '../../domain/local-date';
 
 const DATE = '2027-01-12';
 const NOW = '2027-01-12T21:00:00.000Z';

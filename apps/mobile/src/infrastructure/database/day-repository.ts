@@ -15,6 +15,8 @@ import type { PageRequest } from './page-request';
 import { queryCount } from './query-count';
 import { insertRows, upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
+import { MAX_DATE, type DateRange, type LocalDate } from '../../domain/dates/local-date';
+import { DAY_PARTS } from '../../domain/dates/local-time';
 import {
   createEmptyDayEntry,
   type DayEntry,
@@ -22,8 +24,6 @@ import {
   type MorningAnswers,
 } from '../../domain/day-entry';
 import type { DayMetrics } from '../../domain/day-status';
-import { MAX_DATE, type DateRange, type LocalDate } from '../../domain/local-date';
-import { DAY_PARTS } from '../../domain/local-time';
 
 interface MonthEntryCount {
   monthStart: LocalDate;

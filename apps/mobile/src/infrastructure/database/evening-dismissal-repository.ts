@@ -1,6 +1,6 @@
 import { upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
-import type { LocalDate } from '../../domain/local-date';
+import type { LocalDate } from '../../domain/dates/local-date';
 
 export async function findDismissedEveningDate(sql: SqlExecutor): Promise<LocalDate | null> {
   const row = await sql.getFirst<{ date: LocalDate }>('SELECT date FROM evening_dismissal');

@@ -1,7 +1,7 @@
 import { upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
+import type { DateRange } from '../../domain/dates/local-date';
 import type { FormDraftKey } from '../../domain/form-draft';
-import type { DateRange } from '../../domain/local-date';
 
 export async function findFormDraft(
   sql: SqlExecutor,

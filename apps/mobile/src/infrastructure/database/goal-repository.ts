@@ -1,7 +1,7 @@
 import { clearFormDraftReference } from './form-draft-repository';
 import { insertRows, upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
-import { findActiveGoalByTitle, type Goal, type GoalStatus } from '../../domain/goal';
+import { findActiveGoalByTitle, type Goal, type GoalStatus } from '../../domain/goals/goal';
 import { createRecordId } from '../record-id';
 
 type GoalRow = {

@@ -9,8 +9,8 @@ import { REVIEW_COLUMNS, toReview, type ReviewRow } from './review-row';
 import type { SqlExecutor } from './sql-connection';
 import { USER_DATA_TABLES } from './table-name';
 import { insertValues, listValuesWithUsage } from './value-repository';
+import { MAX_DATE, MIN_DATE } from '../../domain/dates/local-date';
 import type { Journal, JournalCounts } from '../../domain/journal';
-import { MAX_DATE, MIN_DATE } from '../../domain/local-date';
 
 const ALL_DATES = { start: MIN_DATE, end: MAX_DATE };
 const RECORDS_PER_PROGRESS_STEP = 500;

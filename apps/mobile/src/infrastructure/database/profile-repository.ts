@@ -1,6 +1,6 @@
 import { upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
-import type { LocalDate } from '../../domain/local-date';
+import type { LocalDate } from '../../domain/dates/local-date';
 import type { Profile, TimeOfDay } from '../../domain/profile';
 import type { ReminderKind } from '../../domain/reminder';
 

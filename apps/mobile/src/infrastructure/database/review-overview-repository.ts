@@ -1,13 +1,13 @@
 import type { PageRequest } from './page-request';
 import type { SqlExecutor, SqlValue } from './sql-connection';
-import { MAX_DATE, type LocalDate } from '../../domain/local-date';
-import { getPeriod, PERIOD_KINDS, type Period, type PeriodKind } from '../../domain/period';
-import type { ReviewStatus } from '../../domain/review';
+import { MAX_DATE, type LocalDate } from '../../domain/dates/local-date';
+import { getPeriod, PERIOD_KINDS, type Period, type PeriodKind } from '../../domain/dates/period';
+import type { ReviewStatus } from '../../domain/reviews/review';
 import {
   getLastEndedWeek,
   type PeriodOverview,
   type RecentOverviews,
-} from '../../domain/review-schedule';
+} from '../../domain/reviews/review-schedule';
 
 /** Bounds `listRecentOverviews`. `listPendingOverviews` returns the drafts beyond it. */
 const RECENT_DRAFT_LIMIT = 20;

@@ -6,8 +6,8 @@ import {
 import { findReview, listNestedReviews, saveReview } from './review-repository';
 import { buildDay, buildReview } from '../../../test/builders';
 import { createSeededDatabase } from '../../../test/test-database';
-import { listDates } from '../../domain/local-date';
-import { getPeriod, PERIOD_KINDS } from '../../domain/period';
+import { listDates } from '../../domain/dates/local-date';
+import { getPeriod, PERIOD_KINDS } from '../../domain/dates/period';
 
 const TODAY = '2027-01-12';
 

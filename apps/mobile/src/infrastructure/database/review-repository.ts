@@ -1,8 +1,8 @@
 import { REVIEW_COLUMNS, toReview, toReviewRow, type ReviewRow } from './review-row';
 import { insertRows, upsertRow } from './row-writer';
 import type { SqlExecutor } from './sql-connection';
-import { getPeriod, type Period } from '../../domain/period';
-import type { Review, ReviewAnswers } from '../../domain/review';
+import { getPeriod, type Period } from '../../domain/dates/period';
+import type { Review, ReviewAnswers } from '../../domain/reviews/review';
 import { createRecordId } from '../record-id';
 
 export async function findReview(sql: SqlExecutor, period: Period): Promise<Review | null> {

@@ -1,5 +1,5 @@
-import type { PeriodKind } from '../../domain/period';
-import type { Review, ReviewCause, ReviewStatus } from '../../domain/review';
+import type { PeriodKind } from '../../domain/dates/period';
+import type { Review, ReviewCause, ReviewStatus } from '../../domain/reviews/review';
 import { buildSearchText } from '../../domain/text';
 
 export type ReviewRow = {

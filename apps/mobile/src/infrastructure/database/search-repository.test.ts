@@ -9,10 +9,10 @@ import {
 } from '../../../test/builders';
 import { assertAsyncProperty, timeZoneArbitrary } from '../../../test/property-testing';
 import { createSeededDatabase } from '../../../test/test-database';
-import { addDays, listDates, MIN_DATE } from '../../domain/local-date';
-import { isReviewLocked } from '../../domain/review';
-import { getSearchResultKey, parseSearchTerms } from '../../domain/search';
-import { getStartOfDay } from '../../domain/start-of-day';
+import { addDays, listDates, MIN_DATE } from '../../domain/dates/local-date';
+import { getStartOfDay } from '../../domain/dates/start-of-day';
+import { getSearchResultKey, parseSearchTerms } from '../../domain/history/search';
+import { isReviewLocked } from '../../domain/reviews/review';
 
 const DATE = '2027-01-11';
 const DAY_KEY = `${DATE}/day`;

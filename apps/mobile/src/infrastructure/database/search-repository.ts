@@ -1,8 +1,12 @@
 import { DAY_COLUMNS, toDayEntry, type DayRow } from './day-row';
 import { REVIEW_COLUMNS, toReview, type ReviewRow } from './review-row';
 import type { SqlExecutor } from './sql-connection';
-import { MAX_DATE, type LocalDate } from '../../domain/local-date';
-import { getSearchResultKey, type CustomAnswerText, type SearchResult } from '../../domain/search';
+import { MAX_DATE, type LocalDate } from '../../domain/dates/local-date';
+import {
+  getSearchResultKey,
+  type CustomAnswerText,
+  type SearchResult,
+} from '../../domain/history/search';
 
 interface SearchCriteria {
   /** From `parseSearchTerms`. */

@@ -6,7 +6,7 @@ import { deleteValue, findOrCreateValue, listValuesWithUsage, saveValue } from '
 import { buildDay, buildGoal, buildValue } from '../../../test/builders';
 import { assertAsyncProperty } from '../../../test/property-testing';
 import { createSeededDatabase } from '../../../test/test-database';
-import { listDates } from '../../domain/local-date';
+import { listDates } from '../../domain/dates/local-date';
 
 const NOW = '2027-01-12T09:00:00.000Z';
 const RANGE = { start: '2027-01-09', end: '2027-01-11' };

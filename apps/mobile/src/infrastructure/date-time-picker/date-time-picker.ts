@@ -1,4 +1,4 @@
-import type { LocalDate } from '../../domain/local-date';
+import type { LocalDate } from '../../domain/dates/local-date';
 
 /** The picker is open while it is mounted: inline on iOS, and as a dialog on Android. */
 export interface DateTimePickerProps {

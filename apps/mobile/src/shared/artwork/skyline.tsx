@@ -14,7 +14,7 @@ import {
   TOWER_LINES_PATH,
   WINDOW_GROUP_PATHS,
 } from './skyline-geometry';
-import type { DayPart } from '../../domain/local-time';
+import type { DayPart } from '../../domain/dates/local-time';
 import { useColors } from '../theme/theme';
 
 /** Room above and to the left of the buildings for the halo rings, in the geometry's units. */

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
-import type { Quote } from '../../domain/quote';
+import type { Quote } from '../../domain/learn/quote';
 import { joinLabels } from '../format/label-format';
 import { formatWorkYear } from '../format/quote-format';
 

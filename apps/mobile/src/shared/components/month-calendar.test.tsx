@@ -1,8 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { MonthCalendar } from './month-calendar';
+import { getPeriod } from '../../domain/dates/period';
 import { listDayStatuses } from '../../domain/day-status';
-import { getPeriod } from '../../domain/period';
 
 const MONTH = getPeriod('month', '2027-01-01');
 const STATUSES = listDayStatuses(MONTH, [{ date: '2027-01-05', evDone: 'yes' }], '2027-01-12');

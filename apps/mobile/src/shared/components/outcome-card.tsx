@@ -5,7 +5,7 @@ import { Button, type ButtonProps } from './button';
 import { HeroCard } from './hero-card';
 import { Text } from './text';
 import { Touchable } from './touchable';
-import type { DayPart } from '../../domain/local-time';
+import type { DayPart } from '../../domain/dates/local-time';
 import { Skyline } from '../artwork/skyline';
 import { useIsLargeFont } from '../hooks/use-is-large-font';
 import { createStylesHook } from '../theme/theme';

@@ -1,5 +1,5 @@
 import { formatDate } from './date-format';
-import { countDaysBetween, type LocalDate } from '../../domain/local-date';
+import { countDaysBetween, type LocalDate } from '../../domain/dates/local-date';
 
 /** "Today", "Thu 7 Jan" or "7 Jan 2025". */
 export function formatActionDate(date: LocalDate, today: LocalDate): string {

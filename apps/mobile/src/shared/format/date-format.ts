@@ -1,5 +1,5 @@
 import { LOCALE } from './locale';
-import { countDaysBetween, parseLocalDate, type LocalDate } from '../../domain/local-date';
+import { countDaysBetween, parseLocalDate, type LocalDate } from '../../domain/dates/local-date';
 
 /** The comments show 2027-01-12 in en-GB. */
 const DATE_FORMATS = {

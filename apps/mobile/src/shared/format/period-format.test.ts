@@ -1,5 +1,5 @@
 import { formatPeriod } from './period-format';
-import { getPeriod } from '../../domain/period';
+import { getPeriod } from '../../domain/dates/period';
 
 test.each([
   ['week', '2027-01-04', '4–10 January'],

@@ -1,6 +1,6 @@
 import { formatDate } from './date-format';
-import { countDaysBetween, type DateRange, type LocalDate } from '../../domain/local-date';
-import type { Period, PeriodKind } from '../../domain/period';
+import { countDaysBetween, type DateRange, type LocalDate } from '../../domain/dates/local-date';
+import type { Period, PeriodKind } from '../../domain/dates/period';
 
 export const PERIOD_KIND_LABELS: Record<PeriodKind, string> = {
   week: 'Weekly',

@@ -1,6 +1,6 @@
 import { formatDate } from './date-format';
+import { getTimestampDate } from '../../domain/dates/local-time';
 import type { Entitlement, Plan } from '../../domain/entitlement';
-import { getTimestampDate } from '../../domain/local-time';
 
 export const PLAN_LABELS: Record<Plan, string> = {
   year: 'Yearly',

@@ -2,8 +2,8 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { FormDraft } from '../../../application/forms/form-draft';
-import type { EveningFields } from '../../../domain/evening-form';
-import type { Action } from '../../../domain/goal';
+import type { EveningFields } from '../../../domain/check-in/evening-form';
+import type { Action } from '../../../domain/goals/goal';
 import { appendUniqueLine, hasLine } from '../../../domain/text-lines';
 import { Chip, ChipRow } from '../../../shared/components/chip';
 

@@ -1,8 +1,8 @@
 import { HintCard } from './hint-card';
 import type { FormDraft } from '../../../application/forms/form-draft';
 import { FormTextField } from '../../../application/forms/form-text-field';
+import type { EveningFields } from '../../../domain/check-in/evening-form';
 import type { DayEntry } from '../../../domain/day-entry';
-import type { EveningFields } from '../../../domain/evening-form';
 import { TEXT_LIMITS } from '../../../domain/text';
 import { BlockQuote } from '../../../shared/components/block-quote';
 import { FocusedHeading } from '../../../shared/components/focused-heading';

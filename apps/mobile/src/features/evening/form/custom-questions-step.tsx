@@ -4,7 +4,7 @@ import {
   getAnswerFieldName,
   type AskedQuestion,
   type EveningFields,
-} from '../../../domain/evening-form';
+} from '../../../domain/check-in/evening-form';
 import { TEXT_LIMITS } from '../../../domain/text';
 import { FocusedHeading } from '../../../shared/components/focused-heading';
 

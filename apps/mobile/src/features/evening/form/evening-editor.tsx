@@ -19,7 +19,7 @@ import {
   toEveningFields,
   validateEvening,
   type EveningFields,
-} from '../../../domain/evening-form';
+} from '../../../domain/check-in/evening-form';
 import { ButtonRow } from '../../../shared/components/button-row';
 import { DoubleTapGuard } from '../../../shared/components/double-tap-guard';
 import { Screen } from '../../../shared/components/screen';

@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 
 import type { FormDraft } from '../../../application/forms/form-draft';
 import { getConceptPath } from '../../../application/navigation';
+import { resolveFollowedRule, type EveningFields } from '../../../domain/check-in/evening-form';
+import { getEveningHintKind, type EveningHintKind } from '../../../domain/check-in/evening-hint';
 import type { DayEntry } from '../../../domain/day-entry';
-import { resolveFollowedRule, type EveningFields } from '../../../domain/evening-form';
-import { getEveningHintKind, type EveningHintKind } from '../../../domain/evening-hint';
 import { Card } from '../../../shared/components/card';
 import { Text } from '../../../shared/components/text';
 import { TextButton } from '../../../shared/components/text-button';

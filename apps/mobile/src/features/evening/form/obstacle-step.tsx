@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { FormChoiceGroup } from '../../../application/forms/form-choice-group';
 import type { FormDraft } from '../../../application/forms/form-draft';
+import { resolveFollowedRule, type EveningFields } from '../../../domain/check-in/evening-form';
 import type { DayEntry, FollowedRuleAnswer } from '../../../domain/day-entry';
-import { resolveFollowedRule, type EveningFields } from '../../../domain/evening-form';
 import { BlockQuote } from '../../../shared/components/block-quote';
 import { ChoiceGroup, type Choice } from '../../../shared/components/choice-group';
 import { Divider } from '../../../shared/components/divider';

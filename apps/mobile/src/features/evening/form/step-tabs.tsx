@@ -1,7 +1,7 @@
 import { radius, sizes, spacing } from '@firsthand/design-tokens';
 import { View } from 'react-native';
 
-import type { EveningStep } from '../../../domain/evening-form';
+import type { EveningStep } from '../../../domain/check-in/evening-form';
 import { TAB_ROLE } from '../../../shared/components/tab-role';
 import { Text } from '../../../shared/components/text';
 import { Touchable } from '../../../shared/components/touchable';

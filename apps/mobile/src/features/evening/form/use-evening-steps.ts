@@ -5,7 +5,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import type { FormDraft } from '../../../application/forms/form-draft';
 import { useFormField } from '../../../application/forms/use-form-field';
 import { useAndroidBack } from '../../../application/use-android-back';
-import type { EveningFields, EveningStep } from '../../../domain/evening-form';
+import type { EveningFields, EveningStep } from '../../../domain/check-in/evening-form';
 
 const FIXED_STEPS: EveningStep[] = ['outcome', 'obstacle', 'avoided'];
 

@@ -4,7 +4,7 @@ import {
   toCustomAnswers,
   toEveningAnswers,
   type EveningFields,
-} from '../../../domain/evening-form';
+} from '../../../domain/check-in/evening-form';
 import { replaceCustomAnswers } from '../../../infrastructure/database/custom-answer-repository';
 import { saveDayFields } from '../../../infrastructure/database/day-repository';
 import { createRecordId } from '../../../infrastructure/record-id';

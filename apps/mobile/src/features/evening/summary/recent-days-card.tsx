@@ -2,9 +2,9 @@ import { spacing } from '@firsthand/design-tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { useDayMetrics } from '../../../application/queries/day-queries';
-import { describeCompletion } from '../../../domain/completion-summary';
+import { describeCompletion } from '../../../domain/check-in/completion-summary';
+import { addDays, type LocalDate } from '../../../domain/dates/local-date';
 import { DAY_STATUS_LABELS, listDayStatuses } from '../../../domain/day-status';
-import { addDays, type LocalDate } from '../../../domain/local-date';
 import { Card } from '../../../shared/components/card';
 import { DayStatusIcon } from '../../../shared/components/day-status-icon';
 import { Text } from '../../../shared/components/text';

@@ -1,4 +1,4 @@
-import { DAY_PART_LABELS, type DayPart } from '../../../domain/local-time';
+import { DAY_PART_LABELS, type DayPart } from '../../../domain/dates/local-time';
 import { Card } from '../../../shared/components/card';
 import { Notice } from '../../../shared/components/notice';
 import { Section } from '../../../shared/components/section';

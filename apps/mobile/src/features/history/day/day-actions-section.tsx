@@ -1,4 +1,4 @@
-import { getGoalTitle, type Action, type Goal } from '../../../domain/goal';
+import { getGoalTitle, type Action, type Goal } from '../../../domain/goals/goal';
 import { Icon } from '../../../shared/components/icon';
 import { ListCard } from '../../../shared/components/list-card';
 import { ListRow } from '../../../shared/components/list-row';

@@ -4,7 +4,7 @@ import { useCurrentTime } from '../../../application/current-time';
 import { getCheckInEditPath, openRoute } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { isCheckInLocked } from '../../../domain/access';
-import { DAY_PARTS, type DayPart } from '../../../domain/local-time';
+import { DAY_PARTS, type DayPart } from '../../../domain/dates/local-time';
 import { ListCard } from '../../../shared/components/list-card';
 import { ListRow } from '../../../shared/components/list-row';
 import { PlusBadge } from '../../../shared/components/plus-badge';

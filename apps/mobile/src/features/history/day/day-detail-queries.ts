@@ -2,12 +2,12 @@ import { useDeleteWithDrafts } from '../../../application/forms/use-delete-with-
 import { useDatabaseMutation } from '../../../application/queries/use-database-mutation';
 import { useDatabaseQuery } from '../../../application/queries/use-database-query';
 import type { CustomAnswer } from '../../../domain/custom-question';
+import type { LocalDate } from '../../../domain/dates/local-date';
+import { DAY_PARTS } from '../../../domain/dates/local-time';
 import type { DayEntry } from '../../../domain/day-entry';
 import type { FormDraftKey } from '../../../domain/form-draft';
-import type { Action } from '../../../domain/goal';
-import { isCheckInDraft } from '../../../domain/history';
-import type { LocalDate } from '../../../domain/local-date';
-import { DAY_PARTS } from '../../../domain/local-time';
+import type { Action } from '../../../domain/goals/goal';
+import { isCheckInDraft } from '../../../domain/history/history';
 import { listActions } from '../../../infrastructure/database/action-repository';
 import { listCustomAnswers } from '../../../infrastructure/database/custom-answer-repository';
 import {

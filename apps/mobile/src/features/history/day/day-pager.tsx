@@ -4,8 +4,8 @@ import { useCurrentTime } from '../../../application/current-time';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useOpenDay } from '../../../application/use-open-day';
 import { isDateLocked } from '../../../domain/access';
-import { getAdjacentDates } from '../../../domain/history';
-import type { LocalDate } from '../../../domain/local-date';
+import type { LocalDate } from '../../../domain/dates/local-date';
+import { getAdjacentDates } from '../../../domain/history/history';
 import { PagerButtons } from '../pager-buttons';
 import { useFutureEntryDates } from '../use-future-entry-dates';
 

@@ -1,6 +1,6 @@
 import { useDeleteDay, useDeleteMentorReply } from './day-detail-queries';
 import { closeScreen } from '../../../application/navigation';
-import type { LocalDate } from '../../../domain/local-date';
+import type { LocalDate } from '../../../domain/dates/local-date';
 import { ConfirmSheet } from '../../../shared/components/confirm-sheet';
 import { formatDate } from '../../../shared/format/date-format';
 

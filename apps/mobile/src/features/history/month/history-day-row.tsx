@@ -1,5 +1,5 @@
 import { DAY_STATUS_LABELS, getEntryStatus } from '../../../domain/day-status';
-import type { HistoryDay } from '../../../domain/history';
+import type { HistoryDay } from '../../../domain/history/history';
 import { ListRow } from '../../../shared/components/list-row';
 import { NO_OUTCOME_LABEL } from '../../../shared/format/answer-labels';
 import { formatDate } from '../../../shared/format/date-format';

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MonthPickerSheet } from './month-picker-sheet';
 import { useCurrentTime } from '../../../application/current-time';
-import { getNextPeriod, getPreviousPeriod, type Period } from '../../../domain/period';
+import { getNextPeriod, getPreviousPeriod, type Period } from '../../../domain/dates/period';
 import { Icon } from '../../../shared/components/icon';
 import { Text } from '../../../shared/components/text';
 import { Touchable } from '../../../shared/components/touchable';

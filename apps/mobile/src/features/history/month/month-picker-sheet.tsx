@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useMonthEntryCounts } from './month-queries';
-import type { LocalDate } from '../../../domain/local-date';
-import { getPeriod, listRecentPeriods, type Period } from '../../../domain/period';
+import type { LocalDate } from '../../../domain/dates/local-date';
+import { getPeriod, listRecentPeriods, type Period } from '../../../domain/dates/period';
 import { BottomSheet } from '../../../shared/components/bottom-sheet';
 import { Chip, ChipRow } from '../../../shared/components/chip';
 import { Text } from '../../../shared/components/text';

@@ -1,8 +1,8 @@
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useDatabaseQuery } from '../../../application/queries/use-database-query';
+import type { Period } from '../../../domain/dates/period';
 import type { DayEntry } from '../../../domain/day-entry';
 import type { FormDraftKey } from '../../../domain/form-draft';
-import type { Period } from '../../../domain/period';
 import {
   countEntriesBefore,
   listDayEntries,

@@ -9,7 +9,7 @@ import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useOpenDay } from '../../../application/use-open-day';
 import { isDateLocked } from '../../../domain/access';
 import { listDayStatuses } from '../../../domain/day-status';
-import { listHistoryDays } from '../../../domain/history';
+import { listHistoryDays } from '../../../domain/history/history';
 import { getValueName, type Value } from '../../../domain/value';
 import { Button } from '../../../shared/components/button';
 import { Card } from '../../../shared/components/card';

@@ -1,5 +1,5 @@
-import { listNextOutcomes, type Review } from '../../../domain/review';
-import type { SearchResult } from '../../../domain/search';
+import type { SearchResult } from '../../../domain/history/search';
+import { listNextOutcomes, type Review } from '../../../domain/reviews/review';
 import type { TimelineItem } from '../../../shared/components/timeline';
 import {
   listMiddayItems,

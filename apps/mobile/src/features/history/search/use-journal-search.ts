@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { useCurrentTime } from '../../../application/current-time';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { usePagedDatabaseQuery } from '../../../application/queries/use-database-query';
-import { parseSearchTerms, type SearchResult } from '../../../domain/search';
-import { getStartOfDay } from '../../../domain/start-of-day';
+import { getStartOfDay } from '../../../domain/dates/start-of-day';
+import { parseSearchTerms, type SearchResult } from '../../../domain/history/search';
 import { searchJournal } from '../../../infrastructure/database/search-repository';
 import { useRetainedRecord } from '../../../shared/hooks/use-retained-record';
 

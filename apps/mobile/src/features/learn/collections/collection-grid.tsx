@@ -6,7 +6,7 @@ import { formatCollectionStatus } from './collection-labels';
 import { getCollectionPath, openRoute } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
 import { useReadingProgress } from '../../../application/queries/reading-queries';
-import { isCollectionLocked, type Collection } from '../../../domain/collection';
+import { isCollectionLocked, type Collection } from '../../../domain/learn/collection';
 import { listCollections } from '../../../infrastructure/content/content-library';
 import { Card } from '../../../shared/components/card';
 import { PlusBadge } from '../../../shared/components/plus-badge';

@@ -2,7 +2,7 @@ import {
   isStarterCollection,
   type Collection,
   type ReadingProgress,
-} from '../../../domain/collection';
+} from '../../../domain/learn/collection';
 import { formatCount } from '../../../shared/format/number-format';
 
 /** "8 concepts", or "3 of 8 read" once any has been read. */

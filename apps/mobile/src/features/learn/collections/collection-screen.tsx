@@ -14,7 +14,7 @@ import {
   isCollectionLocked,
   isStarterCollection,
   type Collection,
-} from '../../../domain/collection';
+} from '../../../domain/learn/collection';
 import {
   findCollection,
   listCollectionConcepts,

@@ -6,8 +6,8 @@ import {
   isStarterCollection,
   type Collection,
   type ReadingProgress,
-} from '../../../domain/collection';
-import type { Concept } from '../../../domain/concept';
+} from '../../../domain/learn/collection';
+import type { Concept } from '../../../domain/learn/concept';
 import { Button } from '../../../shared/components/button';
 import { Text } from '../../../shared/components/text';
 

@@ -8,7 +8,7 @@ import { NotFoundScreen } from '../../../application/components/not-found-screen
 import { ScreenHeader } from '../../../application/components/screen-header';
 import { getComparisonPath } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
-import type { Comparison } from '../../../domain/comparison';
+import type { Comparison } from '../../../domain/learn/comparison';
 import { findComparison, listComparisons } from '../../../infrastructure/content/content-library';
 import { Footnote } from '../../../shared/components/footnote';
 import { ListCard } from '../../../shared/components/list-card';

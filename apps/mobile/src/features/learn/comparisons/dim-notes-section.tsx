@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { DimNotes } from '../../../domain/comparison';
+import type { DimNotes } from '../../../domain/learn/comparison';
 import { getDimFramework } from '../../../infrastructure/content/content-library';
 import { Section } from '../../../shared/components/section';
 import { SegmentedControl } from '../../../shared/components/segmented-control';

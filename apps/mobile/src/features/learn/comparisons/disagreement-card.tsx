@@ -1,7 +1,7 @@
 import { spacing, type ColorName } from '@firsthand/design-tokens';
 import { StyleSheet, View } from 'react-native';
 
-import type { Disagreement } from '../../../domain/comparison';
+import type { Disagreement } from '../../../domain/learn/comparison';
 import { ListCard } from '../../../shared/components/list-card';
 import { Text } from '../../../shared/components/text';
 import { Paragraphs } from '../paragraphs';

@@ -1,5 +1,5 @@
-import { isStarterCollection, type Collection } from '../../../domain/collection';
-import type { Branch, Concept, Virtue } from '../../../domain/concept';
+import { isStarterCollection, type Collection } from '../../../domain/learn/collection';
+import type { Branch, Concept, Virtue } from '../../../domain/learn/concept';
 import { joinLabels } from '../../../shared/format/label-format';
 
 export const BRANCH_LABELS: Record<Branch, string> = {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { getConceptPath } from '../../../application/navigation';
-import type { Concept } from '../../../domain/concept';
+import type { Concept } from '../../../domain/learn/concept';
 import { Icon } from '../../../shared/components/icon';
 import { ListRow } from '../../../shared/components/list-row';
 

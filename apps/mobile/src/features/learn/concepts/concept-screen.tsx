@@ -8,8 +8,8 @@ import { NotFoundScreen } from '../../../application/components/not-found-screen
 import { ScreenHeader } from '../../../application/components/screen-header';
 import { getConceptPath } from '../../../application/navigation';
 import { useAccess } from '../../../application/queries/entitlement-queries';
-import { isCollectionLocked, type Collection } from '../../../domain/collection';
-import { sortConceptsByBranch, type Concept } from '../../../domain/concept';
+import { isCollectionLocked, type Collection } from '../../../domain/learn/collection';
+import { sortConceptsByBranch, type Concept } from '../../../domain/learn/concept';
 import {
   findCollection,
   findConcept,

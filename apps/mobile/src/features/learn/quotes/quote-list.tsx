@@ -2,7 +2,7 @@ import { spacing } from '@firsthand/design-tokens';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { filterQuotesByAuthor, listAuthors } from '../../../domain/quote';
+import { filterQuotesByAuthor, listAuthors } from '../../../domain/learn/quote';
 import { listQuotes } from '../../../infrastructure/content/content-library';
 import { Chip, ChipRow } from '../../../shared/components/chip';
 import { CitedQuote } from '../../../shared/components/cited-quote';

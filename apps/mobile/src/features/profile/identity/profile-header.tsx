@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from './avatar';
 import { EditProfileSheet } from './edit-profile-sheet';
 import { useCurrentTime } from '../../../application/current-time';
-import { getTimestampDate } from '../../../domain/local-time';
+import { getTimestampDate } from '../../../domain/dates/local-time';
 import { resolveAvatarKey, type Profile } from '../../../domain/profile';
 import { getTextLength } from '../../../domain/text';
 import { IconButton } from '../../../shared/components/icon-button';

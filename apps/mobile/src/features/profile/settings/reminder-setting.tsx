@@ -10,7 +10,7 @@ import {
   useNotificationPermission,
   useRequestNotificationPermission,
 } from '../../../application/queries/notification-permission-queries';
-import { DAY_PART_LABELS } from '../../../domain/local-time';
+import { DAY_PART_LABELS } from '../../../domain/dates/local-time';
 import type { TimeOfDay } from '../../../domain/profile';
 import {
   DEFAULT_REMINDER_TIMES,

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FormDraft } from '../../../application/forms/form-draft';
 import { DAY_STATUS_LABELS } from '../../../domain/day-status';
-import { groupByMonth, type PeriodSummary } from '../../../domain/period-summary';
-import type { ReviewFields } from '../../../domain/review-fields';
+import { groupByMonth, type PeriodSummary } from '../../../domain/reviews/period-summary';
+import type { ReviewFields } from '../../../domain/reviews/review-fields';
 import {
   applyFillItems,
   listFillItems,
   type FillItem,
   type FillTarget,
-} from '../../../domain/review-fill';
+} from '../../../domain/reviews/review-fill';
 import { BottomSheet } from '../../../shared/components/bottom-sheet';
 import { ButtonRow } from '../../../shared/components/button-row';
 import { Chip, ChipRow } from '../../../shared/components/chip';

@@ -4,13 +4,13 @@ import type { FormDraft } from '../../../application/forms/form-draft';
 import { FormErrorNotice } from '../../../application/forms/form-error-notice';
 import { useFormSubmit } from '../../../application/forms/use-form-submit';
 import { closeScreen } from '../../../application/navigation';
-import type { Period } from '../../../domain/period';
-import type { ReviewStatus } from '../../../domain/review';
+import type { Period } from '../../../domain/dates/period';
+import type { ReviewStatus } from '../../../domain/reviews/review';
 import {
   countMissingAnswers,
   toReviewAnswers,
   type ReviewFields,
-} from '../../../domain/review-fields';
+} from '../../../domain/reviews/review-fields';
 import { saveReview } from '../../../infrastructure/database/review-repository';
 import { ButtonRow } from '../../../shared/components/button-row';
 

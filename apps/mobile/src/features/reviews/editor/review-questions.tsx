@@ -7,15 +7,15 @@ import { FillSheet } from './fill-sheet';
 import { FormChoiceGroup } from '../../../application/forms/form-choice-group';
 import type { FormDraft } from '../../../application/forms/form-draft';
 import { FormInlineTextField, FormTextField } from '../../../application/forms/form-text-field';
-import type { PeriodKind } from '../../../domain/period';
-import type { PeriodSummary } from '../../../domain/period-summary';
-import type { ReviewCause } from '../../../domain/review';
+import type { PeriodKind } from '../../../domain/dates/period';
+import type { PeriodSummary } from '../../../domain/reviews/period-summary';
+import type { ReviewCause } from '../../../domain/reviews/review';
 import {
   countMissingAnswers,
   OUTCOME_FIELD_NAMES,
   type ReviewFields,
-} from '../../../domain/review-fields';
-import { listFillItems } from '../../../domain/review-fill';
+} from '../../../domain/reviews/review-fields';
+import { listFillItems } from '../../../domain/reviews/review-fill';
 import { TEXT_LIMITS } from '../../../domain/text';
 import type { Choice } from '../../../shared/components/choice-group';
 import { ListCard } from '../../../shared/components/list-card';

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { useCurrentTime } from '../../../application/current-time';
 import { getCheckInPath, getReviewPath } from '../../../application/navigation';
+import type { LocalDate } from '../../../domain/dates/local-date';
 import { listDayStatuses } from '../../../domain/day-status';
-import type { LocalDate } from '../../../domain/local-date';
-import { isReviewWritable, type PeriodOverview } from '../../../domain/review-schedule';
+import { isReviewWritable, type PeriodOverview } from '../../../domain/reviews/review-schedule';
 import { Button } from '../../../shared/components/button';
 import { HeroCard } from '../../../shared/components/hero-card';
 import { Text } from '../../../shared/components/text';

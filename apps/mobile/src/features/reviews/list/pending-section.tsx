@@ -4,7 +4,7 @@ import { PeriodRow } from './period-row';
 import { usePendingOverviews } from './review-list-queries';
 import { useCurrentTime } from '../../../application/current-time';
 import { getReviewPath } from '../../../application/navigation';
-import { isSamePeriod, type ReviewSchedule } from '../../../domain/review-schedule';
+import { isSamePeriod, type ReviewSchedule } from '../../../domain/reviews/review-schedule';
 import { Disclosure } from '../../../shared/components/disclosure';
 import { Divider } from '../../../shared/components/divider';
 import { ListCard } from '../../../shared/components/list-card';

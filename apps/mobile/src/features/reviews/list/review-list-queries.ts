@@ -3,12 +3,12 @@ import {
   useDatabaseQuery,
   usePagedDatabaseQuery,
 } from '../../../application/queries/use-database-query';
-import type { LocalDate } from '../../../domain/local-date';
+import type { LocalDate } from '../../../domain/dates/local-date';
 import {
   buildReviewSchedule,
   type PeriodOverview,
   type ReviewSchedule,
-} from '../../../domain/review-schedule';
+} from '../../../domain/reviews/review-schedule';
 import {
   listCompletedOverviews,
   listPendingOverviews,

@@ -1,5 +1,9 @@
 import { DayRow } from './day-row';
-import { groupByMonth, type PeriodSummary, type SummaryDay } from '../../../domain/period-summary';
+import {
+  groupByMonth,
+  type PeriodSummary,
+  type SummaryDay,
+} from '../../../domain/reviews/period-summary';
 import { Disclosure } from '../../../shared/components/disclosure';
 import { ListCard } from '../../../shared/components/list-card';
 import { formatDate } from '../../../shared/format/date-format';

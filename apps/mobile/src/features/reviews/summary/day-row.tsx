@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOpenDay } from '../../../application/use-open-day';
 import { DAY_STATUS_LABELS } from '../../../domain/day-status';
-import type { SummaryDay } from '../../../domain/period-summary';
+import type { SummaryDay } from '../../../domain/reviews/period-summary';
 import { DayStatusIcon } from '../../../shared/components/day-status-icon';
 import { Text } from '../../../shared/components/text';
 import { Touchable } from '../../../shared/components/touchable';

@@ -2,8 +2,8 @@ import { spacing } from '@firsthand/design-tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentTime } from '../../../application/current-time';
-import { getPeriod } from '../../../domain/period';
-import type { Review } from '../../../domain/review';
+import { getPeriod } from '../../../domain/dates/period';
+import type { Review } from '../../../domain/reviews/review';
 import { Text } from '../../../shared/components/text';
 import { Timeline } from '../../../shared/components/timeline';
 import { joinLabels } from '../../../shared/format/label-format';

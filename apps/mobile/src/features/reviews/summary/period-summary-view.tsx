@@ -8,7 +8,7 @@ import { ValueCounts } from './value-counts';
 import { YearGrid } from './year-grid';
 import { LockedHistoryCard } from '../../../application/components/locked-history-card';
 import { useOpenDay } from '../../../application/use-open-day';
-import type { PeriodSummary } from '../../../domain/period-summary';
+import type { PeriodSummary } from '../../../domain/reviews/period-summary';
 import { BlockQuote } from '../../../shared/components/block-quote';
 import { Card } from '../../../shared/components/card';
 import { MonthCalendar } from '../../../shared/components/month-calendar';

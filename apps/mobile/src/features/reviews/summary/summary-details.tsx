@@ -1,10 +1,10 @@
+import { CompletedActionsDisclosure } from './completed-actions-disclosure';
 import { NestedReview } from './nested-review';
 import { WindowedDisclosure } from './windowed-disclosure';
-import { CompletedActionsDisclosure } from '../../../application/components/completed-actions-disclosure';
 import { useCompletedActionCount } from '../../../application/queries/action-queries';
 import type { DayEntry } from '../../../domain/day-entry';
-import type { PeriodSummary } from '../../../domain/period-summary';
-import { listNextOutcomes } from '../../../domain/review';
+import type { PeriodSummary } from '../../../domain/reviews/period-summary';
+import { listNextOutcomes } from '../../../domain/reviews/review';
 import { BlockQuote } from '../../../shared/components/block-quote';
 import { Disclosure } from '../../../shared/components/disclosure';
 import { ListCard } from '../../../shared/components/list-card';

@@ -2,7 +2,7 @@ import { spacing } from '@firsthand/design-tokens';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ValueCount } from '../../../domain/period-summary';
+import type { ValueCount } from '../../../domain/reviews/period-summary';
 import { ProgressBar } from '../../../shared/components/progress-bar';
 import { Text } from '../../../shared/components/text';
 import { TextButton } from '../../../shared/components/text-button';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LockedHistoryCard } from '../../../application/components/locked-history-card';
-import type { WindowedList } from '../../../domain/period-summary';
+import type { WindowedList } from '../../../domain/reviews/period-summary';
 import { Disclosure } from '../../../shared/components/disclosure';
 import { formatCount } from '../../../shared/format/number-format';
 

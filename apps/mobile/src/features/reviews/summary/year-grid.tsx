@@ -2,7 +2,7 @@ import { spacing } from '@firsthand/design-tokens';
 import { StyleSheet, View } from 'react-native';
 
 import type { DatedStatus } from '../../../domain/day-status';
-import { groupByMonth } from '../../../domain/period-summary';
+import { groupByMonth } from '../../../domain/reviews/period-summary';
 import { Card } from '../../../shared/components/card';
 import { Text } from '../../../shared/components/text';
 import { formatDate } from '../../../shared/format/date-format';

@@ -2,9 +2,9 @@ import { createWidget } from 'expo-widgets';
 
 import { CheckInLayout } from './check-in-layout';
 import { DaysLeftLayout } from './days-left-layout';
-import { addDays, listDates } from '../../../domain/local-date';
-import { getLocalTime } from '../../../domain/local-time';
-import { getStartOfDay } from '../../../domain/start-of-day';
+import { addDays, listDates } from '../../../domain/dates/local-date';
+import { getLocalTime } from '../../../domain/dates/local-time';
+import { getStartOfDay } from '../../../domain/dates/start-of-day';
 import { getWidgetContent, type WidgetSnapshot } from '../../../domain/widget-content';
 import type { Clock } from '../../clock/clock';
 import { CHECK_IN_THEME, DAYS_LEFT_THEME } from '../widget-theme';
