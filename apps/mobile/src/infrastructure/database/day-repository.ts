@@ -7,6 +7,7 @@ import {
   toDayEntry,
   toDayMetrics,
   toDayRow,
+  toDaySearchRow,
   type DayMetricsRow,
   type DayRow,
 } from './day-row';
@@ -102,7 +103,9 @@ export async function saveDayFields(
   updatedAt: string,
 ): Promise<void> {
   const entry = (await findDayEntry(sql, date)) ?? createEmptyDayEntry(date, updatedAt);
-  await upsertRow(sql, 'days', ['date'], toDayRow({ ...entry, ...changes, updatedAt }));
+  const changedEntry = { ...entry, ...changes, updatedAt };
+  await upsertRow(sql, 'days', ['date'], toDayRow(changedEntry));
+  await upsertRow(sql, 'day_search', ['date'], toDaySearchRow(changedEntry));
 }
 
 /** A value or goal that was deleted while the form was open is saved as null. */
@@ -141,8 +144,12 @@ export async function saveMiddayAnswers(
   if (isEntryEmpty) await sql.run('DELETE FROM days WHERE date = ?', [date]);
 }
 
-export function insertDayEntries(sql: SqlExecutor, entries: readonly DayEntry[]): Promise<void> {
-  return insertRows(sql, 'days', entries.map(toDayRow));
+export async function insertDayEntries(
+  sql: SqlExecutor,
+  entries: readonly DayEntry[],
+): Promise<void> {
+  await insertRows(sql, 'days', entries.map(toDayRow));
+  await insertRows(sql, 'day_search', entries.map(toDaySearchRow));
 }
 
 /** Null deletes the reply. Unlike `saveDayFields`, it never creates an entry. */

@@ -73,7 +73,7 @@ export function toDayEntry(row: DayRow): DayEntry {
   };
 }
 
-export function toDayRow(entry: DayEntry): DayRow & { search_text: string } {
+export function toDayRow(entry: DayEntry): DayRow {
   return {
     date: entry.date,
     value_id: entry.valueId,
@@ -93,7 +93,13 @@ export function toDayRow(entry: DayEntry): DayRow & { search_text: string } {
     work_done: entry.workDone,
     result: entry.result,
     mentor_reply: entry.mentorReply,
-    // Search covers the user's own words, so mentorReply is left out.
+  };
+}
+
+/** Search covers the user's own words, so `mentorReply` is left out. */
+export function toDaySearchRow(entry: DayEntry): { date: string; search_text: string } {
+  return {
+    date: entry.date,
     search_text: buildSearchText([
       entry.outcome,
       entry.obstacle,

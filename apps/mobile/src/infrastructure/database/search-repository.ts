@@ -26,8 +26,7 @@ interface SearchPage {
 const INITIAL_CURSOR = { date: MAX_DATE, kind: 'year' } as const;
 
 /** `search_text` is already case-folded, and GLOB scans faster than LIKE or instr. */
-const MATCH_CONDITION = '(search_text GLOB ? AND search_text GLOB ?)';
-const FREQUENT_PREFIX_PATTERN = /^[etaoinshrdl]+/;
+const MATCH_CONDITION = 'search_text GLOB ?';
 
 /** Returns up to `limit` days and reviews that follow `lastResult`, newest first. */
 export async function searchJournal(
@@ -45,13 +44,9 @@ export async function searchJournal(
     .slice(0, limit);
 }
 
-/**
- * The parameters of `MATCH_CONDITION`. GLOB stops at every occurrence of a pattern's first letter,
- * so the suffix of `term` that starts with an infrequent letter rejects most rows sooner.
- */
-function buildMatchPatterns(term: string): string[] {
-  const suffix = term.replace(FREQUENT_PREFIX_PATTERN, '');
-  return [suffix, term].map((text) => `*${text.replace(/[*?[]/g, '[$&]')}*`);
+/** The parameter of `MATCH_CONDITION`, with GLOB's wildcards escaped. */
+function buildMatchPattern(term: string): string {
+  return `*${term.replace(/[*?[]/g, '[$&]')}*`;
 }
 
 async function searchDays(
@@ -61,15 +56,16 @@ async function searchDays(
 ): Promise<SearchResult[]> {
   const termCondition = `(${MATCH_CONDITION}
     OR date IN (SELECT date FROM custom_answers WHERE ${MATCH_CONDITION}))`;
+  // CROSS JOIN fixes the order of the tables, so only a matching day's row is read.
   const rows = await sql.getAll<DayRow>(
-    `SELECT ${DAY_COLUMNS} FROM days
+    `SELECT ${DAY_COLUMNS} FROM day_search CROSS JOIN days USING (date)
      WHERE date >= ? AND (date, 'day') < (?, ?) AND ${terms.map(() => termCondition).join(' AND ')}
      ORDER BY date DESC LIMIT ?`,
     [
       historyStart,
       cursor.date,
       cursor.kind,
-      ...terms.map(buildMatchPatterns).flatMap((patterns) => [...patterns, ...patterns]),
+      ...terms.map(buildMatchPattern).flatMap((pattern) => [pattern, pattern]),
       limit,
     ],
   );
@@ -109,7 +105,7 @@ async function searchReviews(
       historyStartTime.getTime(),
       cursor.date,
       cursor.kind,
-      ...terms.flatMap(buildMatchPatterns),
+      ...terms.map(buildMatchPattern),
       limit,
     ],
   );

@@ -12,4 +12,5 @@ export const USER_DATA_TABLES = [
   'profile',
 ] as const;
 
-export type TableName = (typeof USER_DATA_TABLES)[number] | 'entitlement';
+/** `day_search` is written and deleted with `days`, so queries and mutations name only `days`. */
+export type TableName = (typeof USER_DATA_TABLES)[number] | 'day_search' | 'entitlement';

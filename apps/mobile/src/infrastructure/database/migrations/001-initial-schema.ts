@@ -60,11 +60,16 @@ CREATE TABLE days (
   avoided TEXT,
   work_done TEXT,
   result TEXT,
-  mentor_reply TEXT,
-  search_text TEXT NOT NULL
+  mentor_reply TEXT
 ) STRICT;
 CREATE INDEX days_by_value ON days (value_id, date);
 CREATE INDEX days_by_goal ON days (goal_id, date);
+
+-- Apart from days, so that a search scans each day's text once and no other read scans it at all.
+CREATE TABLE day_search (
+  date TEXT PRIMARY KEY REFERENCES days (date) ON DELETE CASCADE,
+  search_text TEXT NOT NULL
+) STRICT, WITHOUT ROWID;
 
 -- These triggers are the only writers of day_count, which makes reading it independent of journal size.
 CREATE TRIGGER count_inserted_day AFTER INSERT ON days WHEN NEW.value_id IS NOT NULL BEGIN
