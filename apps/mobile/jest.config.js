@@ -4,6 +4,8 @@ const [dependencyPattern, ...otherPatterns] = transformIgnorePatterns;
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows with each screen test file, until it is too large to exit in time.
+  workerIdleMemoryLimit: '700MB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/app-fixture';
+import { waitForAnimations } from '../support/wait-for-animations';
 
 const OWN_QUESTION = 'What did you learn?';
 const IDEA_QUESTION = 'Which fact changed your mind?';
@@ -8,6 +9,9 @@ test('added and reordered questions are kept after a restart', async ({ app, pag
   await app.tapButton('Write a question');
   await app.fillField('Question', OWN_QUESTION);
   await app.tapButton('Add question');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  // A tap on a row that is still moving lands beside it.
+  await waitForAnimations(page);
   await app.tapButton(/^Add idea: Rationality/);
   await app.tapButton(`Move up: ${IDEA_QUESTION}`);
 

@@ -3,6 +3,8 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { waitForAnimations } from './wait-for-animations';
+
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const MIN_TOUCH_TARGET = 44;
 const LAYOUT_DELAY_MS = 150;
@@ -16,14 +18,7 @@ const VIEWPORTS = [
 
 /** Saves `screenshots/<name>/<theme>-<width>.png` for the page as it stands, and checks its accessibility. */
 export async function captureState(page, name) {
-  await page.evaluate(() =>
-    Promise.allSettled(
-      document
-        .getAnimations()
-        .filter((animation) => animation.effect.getTiming().iterations === 1)
-        .map((animation) => animation.finished),
-    ),
-  );
+  await waitForAnimations(page);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {

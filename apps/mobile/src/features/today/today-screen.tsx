@@ -70,10 +70,10 @@ function TodayContent() {
           <EveningCard day={eveningDay} />
         </LinkCardRow>
         {eveningDay !== previousDay && <UnfinishedEveningLink day={previousDay} />}
+        {pendingWeek && <PendingReviewRow week={pendingWeek} />}
       </View>
       <QuoteOfTheDay />
       <ActionsSection recentActions={recentActions} goals={goals} />
-      {pendingWeek && <PendingReviewRow week={pendingWeek} />}
       <StarterRow />
       <LinkCardRow>
         <ValuesCard values={values} />

@@ -8,10 +8,14 @@ import { Touchable } from './touchable';
 import type { DayPart } from '../../domain/dates/local-time';
 import { Skyline } from '../artwork/skyline';
 import { useIsLargeFont } from '../hooks/use-is-large-font';
+import { useIsNarrowWindow } from '../hooks/use-is-narrow-window';
 import { createStylesHook } from '../theme/theme';
 
 /** A longer title is set smaller, so that the card does not fill the screen. */
 const LONG_TITLE_LENGTH = 90;
+
+/** Keeps the sun clear of the button. */
+const NARROW_SKYLINE_WIDTH = 138;
 
 interface OutcomeCardProps {
   dayPart: DayPart;
@@ -34,7 +38,9 @@ export function OutcomeCard({
 }: OutcomeCardProps) {
   const styles = useStyles();
   const isLargeFont = useIsLargeFont();
-  const skyline = <Skyline dayPart={dayPart} />;
+  const skyline = (
+    <Skyline dayPart={dayPart} width={useIsNarrowWindow() ? NARROW_SKYLINE_WIDTH : undefined} />
+  );
   return (
     <HeroCard style={styles.card}>
       {/* The card's press target is a sibling of the button, because a screen reader cannot reach nested ones. */}

@@ -1,14 +1,12 @@
 import { radius } from '@firsthand/design-tokens';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TAB_ROLE } from './tab-role';
 import { playHaptic } from '../haptics';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsNarrowWindow } from '../hooks/use-is-narrow-window';
 import { createStylesHook } from '../theme/theme';
-
-/** Below this width four labels fit on one line only in a smaller font. */
-const COMPACT_WINDOW_WIDTH = 360;
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -24,7 +22,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  // Four labels fit on one line of a narrow window only in a smaller font.
+  const isCompact = useIsNarrowWindow();
 
   function selectSegment(nextValue: Value) {
     playHaptic('selection');

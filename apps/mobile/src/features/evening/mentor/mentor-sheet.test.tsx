@@ -88,6 +88,14 @@ describe('the request', () => {
     expect(await readEntry(app)).toEqual(entryBefore);
   });
 
+  test('cannot be sent while imported text is over its limit', async () => {
+    await openSummary({ day: { outcome: 'a'.repeat(201) } });
+    await pressButton('Ask mentor');
+
+    expect(screen.getByText(/over its length limit/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Send this day' })).toBeDisabled();
+  });
+
   test('times out after 30 s', async () => {
     makeRequestsHang(await openSummary());
     await askMentor();

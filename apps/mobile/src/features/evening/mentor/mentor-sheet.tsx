@@ -3,7 +3,7 @@ import { type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { MentorConsent } from './mentor-consent';
-import { buildMentorRequest } from './mentor-request';
+import { buildMentorRequest, isMentorRequestTooLong } from './mentor-request';
 import { ReplyFooter } from './reply-footer';
 import { useMentorRequest } from './use-mentor-request';
 import type { DayEntry } from '../../../domain/day-entry';
@@ -12,6 +12,7 @@ import { Button } from '../../../shared/components/button';
 import { ButtonRow } from '../../../shared/components/button-row';
 import { DoubleTapGuard } from '../../../shared/components/double-tap-guard';
 import { EmptyState } from '../../../shared/components/empty-state';
+import { Notice } from '../../../shared/components/notice';
 import { Text } from '../../../shared/components/text';
 import { MENTOR_REPLY_LABEL } from '../../../shared/format/answer-labels';
 import { useAnnouncement } from '../../../shared/hooks/use-announcement';
@@ -38,6 +39,7 @@ export function MentorSheet({ entry, valueName, onClose }: MentorSheetProps) {
   const colors = useColors();
   const request = buildMentorRequest(entry, valueName);
   const { state, sendRequest } = useMentorRequest(request);
+  const isTooLong = isMentorRequestTooLong(request);
   const { status } = state;
   const title = TITLES[status];
   useAnnouncement(title);
@@ -49,7 +51,7 @@ export function MentorSheet({ entry, valueName, onClose }: MentorSheetProps) {
         return (
           <ButtonRow
             secondary={{ label: 'Not now', onPress: onClose }}
-            primary={{ label: 'Send this day', onPress: sendRequest }}
+            primary={{ label: 'Send this day', onPress: sendRequest, disabled: isTooLong }}
           />
         );
       case 'waiting':
@@ -77,6 +79,12 @@ export function MentorSheet({ entry, valueName, onClose }: MentorSheetProps) {
       onClose={onClose}
       footer={renderFooter()}
     >
+      {isTooLong && (
+        <Notice
+          variant="error"
+          message="Part of this day is over its length limit. Edit and shorten it, then ask again."
+        />
+      )}
       {status === 'consent' && <MentorConsent request={request} />}
       {status === 'waiting' && (
         <View style={styles.waiting}>
