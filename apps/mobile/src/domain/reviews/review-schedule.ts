@@ -1,4 +1,4 @@
-import type { ReviewMetadata } from './review';
+import type { ReviewMetadata, ReviewStatus } from './review';
 import { isLocalDate, type LocalDate } from '../dates/local-date';
 import { getPeriod, getPreviousPeriod, PERIOD_KINDS, type Period } from '../dates/period';
 import type { DayEntry } from '../day-entry';
@@ -63,6 +63,11 @@ export function isReviewPending(
   if (review) return review.status === 'draft';
   if (entryCount > 0 || hasFormDraft) return true;
   return isSamePeriod(period, getLastEndedWeek(today)) && journalStart <= period.start;
+}
+
+/** Unsaved text counts as a draft until a review is saved. Null when there is neither. */
+export function getOverviewStatus({ review, hasFormDraft }: PeriodOverview): ReviewStatus | null {
+  return review?.status ?? (hasFormDraft ? 'draft' : null);
 }
 
 export function isSamePeriod(first: Period, second: Period): boolean {

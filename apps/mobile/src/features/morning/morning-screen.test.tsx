@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDay, buildReview, buildValue } from '../../../test/builders';
 import { SAVE_ERROR, TODAY } from '../../../test/constants';
+import { readEntry } from '../../../test/evening-helpers';
 import { renderApp, setAppState } from '../../../test/render-app';
 import { listRerenderedFields } from '../../../test/rerendered-fields';
 import {
@@ -12,14 +13,12 @@ import {
   pressRadio,
   waitForDoubleTapGuard,
 } from '../../../test/user-actions';
-import { findDayEntry } from '../../infrastructure/database/day-repository';
 import { findFormDraft } from '../../infrastructure/database/form-draft-repository';
 
 const OUTCOME = 'What will you finish today?';
 const OBSTACLE = 'What is likely to get in the way?';
 
 const openMorning = (options) => renderApp({ url: '/morning', ...options });
-const readEntry = (app, date = TODAY) => app.database.read((sql) => findDayEntry(sql, date));
 const readDraft = (app) =>
   app.database.read((sql) => findFormDraft(sql, { kind: 'morning', date: TODAY }));
 

@@ -6,7 +6,11 @@ import { useCurrentTime } from '../../../application/current-time';
 import { getCheckInPath, getReviewPath } from '../../../application/navigation';
 import type { LocalDate } from '../../../domain/dates/local-date';
 import { listDayStatuses } from '../../../domain/day-status';
-import { isReviewWritable, type PeriodOverview } from '../../../domain/reviews/review-schedule';
+import {
+  getOverviewStatus,
+  isReviewWritable,
+  type PeriodOverview,
+} from '../../../domain/reviews/review-schedule';
 import { Button } from '../../../shared/components/button';
 import { HeroCard } from '../../../shared/components/hero-card';
 import { Text } from '../../../shared/components/text';
@@ -55,12 +59,12 @@ export function FeaturedWeekCard({ overview }: { overview: PeriodOverview }) {
   );
 }
 
-function describeWritableWeek({ period, review, hasFormDraft }: PeriodOverview): CardContent {
-  const labels = STAGE_LABELS[review?.status ?? (hasFormDraft ? 'draft' : 'ready')];
+function describeWritableWeek(overview: PeriodOverview): CardContent {
+  const labels = STAGE_LABELS[getOverviewStatus(overview) ?? 'ready'];
   return {
     overline: joinLabels(getReviewTitle('week'), labels.status),
     actionLabel: labels.action,
-    path: getReviewPath(period),
+    path: getReviewPath(overview.period),
   };
 }
 

@@ -8,7 +8,7 @@ import { useAccess } from '../../../application/queries/entitlement-queries';
 import type { LocalDate } from '../../../domain/dates/local-date';
 import { listDayStatuses } from '../../../domain/day-status';
 import { isReviewLocked } from '../../../domain/reviews/review';
-import type { PeriodOverview } from '../../../domain/reviews/review-schedule';
+import { getOverviewStatus, type PeriodOverview } from '../../../domain/reviews/review-schedule';
 import { Badge } from '../../../shared/components/badge';
 import { Icon } from '../../../shared/components/icon';
 import { ListRow } from '../../../shared/components/list-row';
@@ -26,7 +26,7 @@ export const PeriodRow = memo(function PeriodRow({ overview }: { overview: Perio
   const isLargeFont = useIsLargeFont();
   const { period, review, weekEntries } = overview;
   const isLocked = isReviewLocked(review, useAccess(), timeZone);
-  const isDraft = review ? review.status === 'draft' : overview.hasFormDraft;
+  const isDraft = getOverviewStatus(overview) === 'draft';
   const hasStatusStrip = period.kind === 'week' && period.end <= today && !isDraft;
   const statuses = hasStatusStrip ? listDayStatuses(period, weekEntries, today) : [];
 
@@ -62,11 +62,9 @@ export const PeriodRow = memo(function PeriodRow({ overview }: { overview: Perio
   );
 });
 
-function describeProgress(
-  { period, review, entryCount, hasFormDraft }: PeriodOverview,
-  today: LocalDate,
-): string | undefined {
-  if (review ? review.status === 'draft' : hasFormDraft) return undefined;
+function describeProgress(overview: PeriodOverview, today: LocalDate): string | undefined {
+  const { period, review, entryCount } = overview;
+  if (getOverviewStatus(overview) === 'draft') return undefined;
   if (review || period.end < today) return describeEntryCount(entryCount);
   return `Ready ${period.end === today ? 'today' : formatDate(period.end, 'dayMonthShort')}`;
 }
